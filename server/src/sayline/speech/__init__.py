@@ -1,0 +1,1 @@
+"""Speech recognition, diarization and synthesis. Imports no HTTP or database code."""
