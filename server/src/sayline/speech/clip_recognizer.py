@@ -1,0 +1,30 @@
+"""The interface between segmentation and a speech model: clips in, text out."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Protocol
+
+from sayline.speech.audio import SAMPLE_RATE, Samples
+
+MAX_CLIP_SAMPLES = 15 * SAMPLE_RATE
+
+
+@dataclass(frozen=True)
+class Recognition:
+    text: str
+    """Empty if the clip has no words."""
+
+    confidence: float | None = None
+    """Geometric mean of the token probabilities; None if the model does not report them."""
+
+
+class ClipRecognizer(Protocol):
+    """Thread-safe model for one language."""
+
+    def recognize_clips(
+        self, clips: Sequence[Samples], vocabulary: Sequence[str] = ()
+    ) -> Sequence[Recognition]:
+        """Return one result per clip, preferring the spellings in `vocabulary`.
+
+        Clips are gain-normalized and hold up to `MAX_CLIP_SAMPLES` of speech, plus padding.
+        """
