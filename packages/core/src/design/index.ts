@@ -1,0 +1,13 @@
+export { type CaptionColorPair, type CaptionColors, getCaptionColors } from "./captionColors";
+export { getContrastRatio, MIN_TEXT_CONTRAST, mixColors } from "./color";
+export {
+  fontSizes,
+  getSpeakerColor,
+  MIN_TOUCH_TARGET,
+  type Palette,
+  palettes,
+  radii,
+  type SectionColors,
+  type SectionName,
+  spacing,
+} from "./tokens";
