@@ -1,0 +1,1 @@
+export type { TextSpan } from "./highlights";

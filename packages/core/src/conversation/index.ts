@@ -1,0 +1,2 @@
+export type * from "./devices";
+export type * from "./state";
