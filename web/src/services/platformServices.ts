@@ -1,0 +1,16 @@
+import type { PlatformServices } from "@sayline/core/platform";
+
+import { createIndexedDbStore, createLocalStorageStore } from "./keyValueStore";
+import { createNetworkMonitor } from "./networkMonitor";
+
+export function createPlatformServices(apiUrl: string): PlatformServices {
+  const localStorageStore = createLocalStorageStore();
+  return {
+    apiUrl,
+    credentials: localStorageStore,
+    settingsStorage: localStorageStore,
+    storage: createIndexedDbStore("sayline"),
+    network: createNetworkMonitor(),
+    getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+  };
+}
