@@ -1,0 +1,8 @@
+export { createTestAccount, TEST_PREFERENCES, TestAccountProvider } from "./account";
+export {
+  createErrorResponse,
+  createFakeFetch,
+  createFakeNetwork,
+  createMemoryStore,
+  createTestPlatform,
+} from "./platform";
