@@ -28,3 +28,21 @@ class ClipRecognizer(Protocol):
 
         Clips are gain-normalized and hold up to `MAX_CLIP_SAMPLES` of speech, plus padding.
         """
+
+
+@dataclass(frozen=True)
+class DraftWord:
+    text: str
+    """Includes the leading space and the trailing punctuation."""
+
+    tokens: tuple[int, ...] = ()
+    probability: float = 0.0
+
+
+class DraftRecognizer(Protocol):
+    """Thread-safe model that decodes a growing clip repeatedly."""
+
+    def revise_draft(
+        self, clip: Samples, draft: Sequence[DraftWord], fixed_count: int
+    ) -> list[DraftWord]:
+        """Return the words of `clip`, keeping `draft[:fixed_count]` if the model can."""

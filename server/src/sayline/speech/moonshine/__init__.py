@@ -1,0 +1,1 @@
+"""The bundled Moonshine Tiny English model, run on ONNX Runtime."""

@@ -1,0 +1,66 @@
+"""Moonshine Tiny as a `ClipRecognizer` and a `DraftRecognizer`."""
+
+from collections.abc import Sequence
+from itertools import pairwise
+
+from sayline.speech.audio import Samples
+from sayline.speech.clip_recognizer import DraftWord, Recognition
+from sayline.speech.inference import locate_package_file
+from sayline.speech.moonshine.model import MoonshineModel
+from sayline.speech.moonshine.search import (
+    Hypothesis,
+    collapse_loop,
+    search_from_draft,
+    search_greedy,
+)
+from sayline.speech.moonshine.tokenizer import decode_tokens
+
+PUNCTUATION = {b".", b",", b"?", b"!", b"...", b"-"}
+
+
+def load_bundled_model() -> MoonshineModel:
+    return MoonshineModel(locate_package_file("moonshine-voice", "moonshine_voice/assets/tiny-en"))
+
+
+class MoonshineRecognizer:
+    def __init__(self, model: MoonshineModel) -> None:
+        self._model = model
+
+    def recognize_clips(
+        self, clips: Sequence[Samples], vocabulary: Sequence[str] = ()
+    ) -> Sequence[Recognition]:
+        if not clips:
+            return []
+        encodings = [self._model.encode_clip(clip) for clip in clips]
+        return [self._create_recognition(h) for h in search_greedy(self._model, encodings)]
+
+    def revise_draft(
+        self, clip: Samples, draft: Sequence[DraftWord], fixed_count: int
+    ) -> list[DraftWord]:
+        draft_tokens = [token for word in draft for token in word.tokens]
+        forced_count = sum(len(word.tokens) for word in draft[:fixed_count])
+        # The model ends every draft with punctuation. Forcing it would end the sentence there.
+        while (
+            forced_count and self._model.token_table[draft_tokens[forced_count - 1]] in PUNCTUATION
+        ):
+            forced_count -= 1
+        encoding = self._model.encode_clip(clip)
+        return self._group_words(
+            *search_from_draft(self._model, encoding, draft_tokens, forced_count)
+        )
+
+    def _group_words(self, tokens: list[int], probabilities: list[float]) -> list[DraftWord]:
+        table = self._model.token_table
+        starts = [i for i, token in enumerate(tokens) if i == 0 or table[token].startswith(b" ")]
+        return [
+            DraftWord(
+                f" {decode_tokens(table, tokens[start:end])}",
+                tuple(tokens[start:end]),
+                min(probabilities[start:end]),
+            )
+            for start, end in pairwise([*starts, len(tokens)])
+        ]
+
+    def _create_recognition(self, hypothesis: Hypothesis) -> Recognition:
+        tokens = hypothesis.tokens if hypothesis.is_complete else collapse_loop(hypothesis.tokens)
+        return Recognition(decode_tokens(self._model.token_table, tokens), hypothesis.confidence)
