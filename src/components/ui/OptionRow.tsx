@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { usePalette } from "@/hooks/usePalette";
+
+import { Icon } from "./Icon";
+import { Row, type RowProps } from "./Row";
+
+type Props = Omit<RowProps, "accessory" | "value"> & { isSelected: boolean };
+
+/** One choice of a single-choice list. */
+export function OptionRow({ isSelected, ...props }: Props): ReactElement {
+  const palette = usePalette();
+  return (
+    <Row
+      role="radio"
+      aria-checked={isSelected}
+      accessory={
+        <Icon
+          name={isSelected ? "check-circle" : "circle"}
+          isOutline={!isSelected}
+          color={isSelected ? palette.live.accent : palette.outline}
+          size={22}
+        />
+      }
+      {...props}
+    />
+  );
+}
