@@ -1,0 +1,81 @@
+import { z } from "zod";
+
+import type { Transcript } from "../library";
+
+export const SPEAKER_KEYS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
+export const TYPED_SPEAKER_KEY = "ME";
+
+/** The index of the conversation colour among the palette's speaker colours. */
+const TYPED_SPEAKER_INDEX = 2;
+
+/** Returns the index for `getSpeakerColor`. It follows the key, so edits do not shift colours. */
+export function getSpeakerIndex(speakerKey: string): number {
+  if (speakerKey === TYPED_SPEAKER_KEY) return TYPED_SPEAKER_INDEX;
+  return Math.max(0, SPEAKER_KEYS.indexOf(speakerKey));
+}
+
+const segmentSchema = z.object({
+  id: z.string(),
+  speakerKey: z.string(),
+  startMs: z.number(),
+  endMs: z.number(),
+  text: z.string(),
+  origin: z.enum(["speech", "typed"]),
+  edited: z.boolean(),
+  isBookmarked: z.boolean(),
+});
+
+const speakerSchema = z.object({ key: z.string(), label: z.string() });
+
+/** The editable part of a transcript. Edits copy it and share every unchanged segment. */
+export const documentSchema = z.object({
+  title: z.string(),
+  segments: z.array(segmentSchema),
+  speakers: z.array(speakerSchema),
+});
+
+export type EditorSegment = z.infer<typeof segmentSchema>;
+export type EditorSpeaker = z.infer<typeof speakerSchema>;
+export type EditorDocument = z.infer<typeof documentSchema>;
+
+export const titleSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter a title.")
+  .max(120, "Use 120 characters or fewer.");
+
+export const speakerLabelSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter a name.")
+  .max(40, "Use 40 characters or fewer.");
+
+export function createDocument({ title, segments, speakers }: Transcript): EditorDocument {
+  return {
+    title,
+    segments: segments.map((segment) => ({
+      id: segment.id,
+      speakerKey: segment.speakerKey,
+      startMs: segment.startMs,
+      endMs: segment.endMs,
+      text: segment.text,
+      origin: segment.origin,
+      edited: segment.edited,
+      isBookmarked: segment.isBookmarked,
+    })),
+    speakers: speakers.map(({ key, label }) => ({ key, label })),
+  };
+}
+
+/** Returns the document as it is saved: text is trimmed, and emptied segments are removed. */
+export function normalizeDocument(document: EditorDocument): EditorDocument {
+  const segments = document.segments
+    .map((segment) => ({ ...segment, text: segment.text.trim() }))
+    .filter((segment) => segment.text !== "");
+  return removeUnusedSpeakers({ ...document, segments });
+}
+
+export function removeUnusedSpeakers(document: EditorDocument): EditorDocument {
+  const usedKeys = new Set(document.segments.map((segment) => segment.speakerKey));
+  return { ...document, speakers: document.speakers.filter(({ key }) => usedKeys.has(key)) };
+}

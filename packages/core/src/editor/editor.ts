@@ -1,0 +1,34 @@
+import { createStore } from "zustand/vanilla";
+
+import type { Transcript } from "../library";
+import type { KeyValueStore } from "../platform";
+import type { Draft } from "./drafts";
+import { startDraftWriter } from "./draftWriter";
+import { createEditActions } from "./editActions";
+import { createSaveActions, type SaveDependencies } from "./saveActions";
+import type { Match, SearchQuery } from "./search";
+import { createEditorStore } from "./state";
+
+export type EditorDependencies = SaveDependencies & { storage: KeyValueStore };
+
+type Highlights = SearchQuery & { activeMatch: Match | null };
+
+export const NO_HIGHLIGHTS: Highlights = { query: "", isWholeWord: false, activeMatch: null };
+
+export function createTranscriptEditor(
+  transcript: Transcript,
+  draft: Draft | null,
+  dependencies: EditorDependencies,
+) {
+  const store = createEditorStore(transcript, draft);
+  return {
+    store,
+    /** What the find bar is looking for, so that each row can highlight its own matches. */
+    highlightStore: createStore(() => NO_HIGHLIGHTS),
+    flushDraft: startDraftWriter(store, dependencies.storage),
+    ...createEditActions(store, dependencies.createId),
+    ...createSaveActions(store, dependencies),
+  };
+}
+
+export type TranscriptEditor = ReturnType<typeof createTranscriptEditor>;

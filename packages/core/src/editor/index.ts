@@ -1,0 +1,17 @@
+export { type EditorSegment, speakerLabelSchema, titleSchema, TYPED_SPEAKER_KEY } from "./document";
+export { listDraftIds } from "./drafts";
+export type { TranscriptEditor } from "./editor";
+export { canSplitSegment } from "./edits";
+export { describeGap, describeUnsavedChanges, EDITOR_MESSAGES } from "./messages";
+export type { EditorRow, GapRow } from "./rows";
+export type { TextPart } from "./search";
+export {
+  type SegmentView,
+  type SpeakerSummary,
+  useEditorState,
+  useSegment,
+  useSpeakerSummaries,
+  useTextParts,
+} from "./selectors";
+export { useFindReplace, type VocabularyOffer } from "./useFindReplace";
+export { useDraftDeviceData, useTranscriptEditor } from "./useTranscriptEditor";

@@ -1,0 +1,38 @@
+import { formatCount, formatTime } from "../format";
+import type { GapRow } from "./rows";
+
+export const EDITOR_MESSAGES = {
+  conflict: {
+    title: "Changed on another device",
+    message:
+      "A newer version was saved while you were editing. Keep mine replaces its edits with yours. Reload shows the newer version and drops your changes.",
+  },
+  leave: {
+    title: "Save your changes?",
+    message: "Your edits to this transcript have not been saved yet.",
+  },
+  noSpeech: {
+    title: "No speech found",
+    message: "Sayline found no words in this recording, so there are no captions.",
+  },
+  recording: {
+    title: "Still recording",
+    message: "You can edit this transcript once the session has stopped.",
+  },
+  offline: {
+    title: "Showing the copy on this device",
+    message: "You can read and edit it. Playing and saving need a connection.",
+  },
+  draftWriteFailed: {
+    title: "This device is out of space",
+    message: "Your changes will be lost if Sayline closes. Save them now.",
+  },
+} as const;
+
+export function describeUnsavedChanges(changeCount: number): string {
+  return changeCount === 0 ? "All changes saved" : formatCount(changeCount, "unsaved change");
+}
+
+export function describeGap({ startMs, endMs }: GapRow): string {
+  return `No captions from ${formatTime(startMs)} to ${formatTime(endMs)}`;
+}

@@ -1,0 +1,26 @@
+import type { Transcript } from "../library";
+import type { EditorSegment } from "./document";
+
+const SAMPLES_PER_MS = 16;
+
+export type GapRow = { kind: "gap"; id: string; startMs: number; endMs: number };
+export type EditorRow = { kind: "segment"; id: string } | GapRow;
+
+/** Lists the segments in order, with a gap marker for each range that has no captions. */
+export function createRows(
+  segments: EditorSegment[],
+  uncoveredRanges: Transcript["uncoveredRanges"],
+): EditorRow[] {
+  const gaps = uncoveredRanges.map(({ startSample, endSample }): GapRow => ({
+    kind: "gap",
+    id: `gap-${startSample}`,
+    startMs: Math.floor(startSample / SAMPLES_PER_MS),
+    endMs: Math.ceil(endSample / SAMPLES_PER_MS),
+  }));
+  const rows: EditorRow[] = [];
+  for (const { id, startMs } of segments) {
+    while (gaps[0] && gaps[0].startMs < startMs) rows.push(...gaps.splice(0, 1));
+    rows.push({ kind: "segment", id });
+  }
+  return [...rows, ...gaps];
+}

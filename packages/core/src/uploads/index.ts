@@ -1,0 +1,18 @@
+export type { FileSource, PickedFile } from "./files";
+export {
+  type JobStatus,
+  useJobStatus,
+  useLocalUpload,
+  useLocalUploads,
+  useRetryJob,
+} from "./jobHooks";
+export {
+  ALLOWED_EXTENSIONS,
+  FILE_LIMITS_TEXT,
+  hasAllowedExtension,
+  SPEAKER_COUNT_OPTIONS,
+} from "./limits";
+export { JOB_STEPS, type JobResult } from "./status";
+export type { LocalUpload } from "./UploadManager";
+export { UploadsProvider } from "./UploadsProvider";
+export { useUploadForm } from "./useUploadForm";
