@@ -2,25 +2,58 @@
 
 import subprocess
 import sys
-import wave
 from collections.abc import Sequence
 from pathlib import Path
-from tempfile import TemporaryDirectory
+
+import numpy as np
 
 from sayline.speech.audio import Samples, decode_pcm
-from sayline.speech.synthesizer import Voice
+from sayline.speech.synthesis.normalization import normalize_text
+from sayline.speech.synthesis.pauses import SILENCE_AMPLITUDE, scale_pauses
+from sayline.speech.synthesizer import SynthesisError, Voice
 
-VOICES = (Voice("en-US", "American", "en"), Voice("en-GB", "British", "en"))
+VOICES = (
+    Voice("en-US", "American English", "en"),
+    Voice("en-GB", "British English", "en"),
+    Voice("de-DE", "Deutsch", "de"),
+    Voice("es-ES", "Español", "es"),
+    Voice("fr-FR", "Français", "fr"),
+    Voice("it-IT", "Italiano", "it"),
+)
+PICO_COMMAND = (sys.executable, "-I", str(Path(__file__).with_name("pico_process.py")))
+# Clients stop waiting after 8 s.
+TIMEOUT_SECONDS = 7.0
+OUTPUT_PEAK = 0.95
 
 
 class PicoSynthesizer:
+    def __init__(
+        self, command: Sequence[str] = PICO_COMMAND, timeout_seconds: float = TIMEOUT_SECONDS
+    ) -> None:
+        self._command = command
+        self._timeout_seconds = timeout_seconds
+
     def list_voices(self) -> Sequence[Voice]:
         return VOICES
 
     def synthesize_speech(self, text: str, voice: Voice, speed: float) -> Samples:
-        with TemporaryDirectory() as directory:
-            path = str(Path(directory) / "speech.wav")
-            options = ["-o", path, "-v", voice.id, "--speed", str(speed), "--", text]
-            subprocess.run([sys.executable, "-m", "py_nanotts", *options], check=True, timeout=6)
-            with wave.open(path) as file:
-                return decode_pcm(file.readframes(file.getnframes()))
+        samples = self._run_pico(normalize_text(text, voice.language), voice, speed)
+        peak = np.abs(samples).max(initial=0)
+        if peak <= SILENCE_AMPLITUDE:
+            raise SynthesisError(f"Pico returned no audible samples for voice {voice.id}.")
+        return scale_pauses(samples, speed) * np.float32(OUTPUT_PEAK / peak)
+
+    def _run_pico(self, text: str, voice: Voice, speed: float) -> Samples:
+        try:
+            process = subprocess.run(
+                [*self._command, voice.id, str(speed)],
+                input=text.encode(),
+                stdout=subprocess.PIPE,
+                timeout=self._timeout_seconds,
+                check=True,
+            )
+        except subprocess.TimeoutExpired as error:
+            raise SynthesisError(f"Pico timed out after {self._timeout_seconds} s.") from error
+        except subprocess.CalledProcessError as error:
+            raise SynthesisError(f"Pico exited with status {error.returncode}.") from error
+        return decode_pcm(process.stdout)

@@ -1,0 +1,1 @@
+"""Optional recognition models: larger English ones and other languages."""
