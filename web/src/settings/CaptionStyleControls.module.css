@@ -1,0 +1,5 @@
+.controls {
+  display: flex;
+  flex-direction: column;
+  gap: 20px;
+}
