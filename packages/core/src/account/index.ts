@@ -22,3 +22,4 @@ export {
   type User,
   useSignOut,
 } from "./hooks";
+export { type AccountForm, useAccountForm } from "./useAccountForm";
