@@ -1,0 +1,1 @@
+"""Development and test tooling. The server does not import it."""

@@ -1,0 +1,1 @@
+"""Users, login sessions, password reset and the storage quota."""

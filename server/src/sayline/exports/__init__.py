@@ -1,0 +1,1 @@
+"""Transcript downloads as plain text, SRT and WebVTT."""

@@ -1,0 +1,1 @@
+"""Per-user caption style, voice, quick phrases, attention words and vocabulary."""
