@@ -5,6 +5,9 @@ export interface MicrophoneBuffer {
   sampleRate: number;
 }
 
+/** A failure of `Microphone.start` whose `message` is written for the user. */
+export class MicrophoneError extends Error {}
+
 export interface Microphone {
   /** True when exact zeros are ordinary input, as from a silent browser tab. */
   readonly isDigitalSource?: boolean;

@@ -1,4 +1,14 @@
 export { systemClock } from "./clock";
-export type * from "./devices";
+export * from "./devices";
 export { createProcessLocks } from "./locks";
+export {
+  useAccuracyNotice,
+  useLiveActions,
+  useLiveAnnouncements,
+  useLiveState,
+  useSaveAudioConsent,
+  useUnsentSessionCount,
+} from "./react/hooks";
+export { LiveProvider } from "./react/LiveProvider";
 export type * from "./state";
+export { describePause, LIVE_TEXT, MAX_SPEAKER_LABEL_LENGTH, MAX_TITLE_LENGTH } from "./text";

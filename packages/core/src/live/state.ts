@@ -8,13 +8,7 @@ export type LivePhase = "idle" | "starting" | "running" | "naming" | "saving";
 export type Signal = "connecting" | "good" | "weak" | "offline";
 
 export type Activity =
-  | "connecting"
-  | "listening"
-  | "noMicrophoneSignal"
-  | "delayed"
-  | "offline"
-  | "paused"
-  | "speaking";
+  "connecting" | "listening" | "noMicrophoneSignal" | "delayed" | "offline" | "paused" | "speaking";
 
 export type Tone = "normal" | "warning" | "danger";
 
@@ -41,6 +35,7 @@ export type NoticeKind =
   | "timeLimitReached"
   | "replaced"
   | "rejected"
+  | "deleted"
   | "saveFailed";
 
 /** A banner. Only the most important one is shown. */
@@ -75,7 +70,14 @@ export interface CaptionMarkerRow {
   label: string;
 }
 
-export type CaptionRow = CaptionTextRow | CaptionMarkerRow;
+/** A partial whose connection dropped. It stays, in grey, until its final text arrives. */
+export interface CaptionProvisionalRow extends PartialCaption {
+  kind: "provisional";
+  id: string;
+  startMs: number;
+}
+
+export type CaptionRow = CaptionTextRow | CaptionMarkerRow | CaptionProvisionalRow;
 
 /** The words still being recognized, shown in grey below the rows. */
 export interface PartialCaption {
@@ -112,6 +114,11 @@ export interface LiveState {
   attentionAlert: AttentionAlert | null;
 }
 
+export interface StartOptions {
+  source: LiveSource;
+  saveAudio: boolean;
+}
+
 export interface SaveResult {
   transcriptId: string;
   /** False when the transcript is stored on the device and reaches the Library later. */
@@ -120,10 +127,10 @@ export interface SaveResult {
 
 export interface LiveActions {
   /** Never rejects. If capture cannot begin, the phase returns to idle with a `startFailed` notice. */
-  start(options: { source: LiveSource; saveAudio: boolean }): Promise<void>;
+  start(options: StartOptions): Promise<void>;
   /** Ends capture and moves to the `naming` phase. */
   stop(): void;
-  /** A blank title means the default. Returns null, with a `saveFailed` notice, if nothing was stored. */
+  /** A blank title means the default. Returns null, and sets a notice, if nothing was saved. */
   save(title: string): Promise<SaveResult | null>;
   discard(): Promise<void>;
   setPaused(isPaused: boolean): void;

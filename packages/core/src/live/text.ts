@@ -1,0 +1,47 @@
+import { formatCount } from "../format";
+
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_SPEAKER_LABEL_LENGTH = 40;
+
+export const LIVE_TEXT = {
+  accuracyNotice: {
+    title: "Captions can be wrong",
+    detail:
+      "Accuracy depends on the microphone, background noise, pronunciation and the network. Check names, numbers and anything important with the speaker.",
+    confirm: "Got it",
+  },
+  consent: {
+    title: "Ask before you record",
+    detail:
+      "Save audio keeps a recording of everyone who speaks. Tell them first and make sure they agree. In many places the law requires it.",
+    confirm: "They agree",
+    decline: "Don't record",
+  },
+  saveAudio: { label: "Save audio", detail: "Keep a recording with the captions" },
+  idle: { title: "Ready when you are", detail: "Press Start, and what is said appears here." },
+  waiting: "Words appear here when someone speaks.",
+  titlePrompt: { title: "Save this transcript", label: "Title", save: "Save", discard: "Discard" },
+  discardPrompt: {
+    title: "Discard this transcript?",
+    detail: "Its captions and any recording will be deleted. This can't be undone.",
+    confirm: "Discard",
+    cancel: "Keep it",
+  },
+  savedOnDevice:
+    "Saved on this device. It will be finished in your Library once the server has it.",
+  confirmCaption: "Did you say this?",
+  jumpToLatest: "Jump to latest",
+} as const;
+
+export function describePause(heldCaptionCount: number): string {
+  return heldCaptionCount === 0
+    ? "Paused. Sayline is still listening."
+    : `Paused. ${formatCount(heldCaptionCount, "new caption")} waiting.`;
+}
+
+/** Returns `text` as the server accepts it: trimmed, without NUL or half a surrogate pair. */
+export function cleanText(text: string, maxLength: number): string {
+  const isStorable = (character: string): boolean =>
+    character !== "\0" && !/^[\ud800-\udfff]$/.test(character);
+  return [...text.trim()].filter(isStorable).slice(0, maxLength).join("").trim();
+}
