@@ -12,7 +12,7 @@ export type RowProps = Omit<TouchableProps, "children"> & {
   title: string;
   description?: string;
   icon?: IconName;
-  /** The current setting, shown with a chevron. */
+  /** The current setting, shown before a chevron or `accessory`. */
   value?: string;
   accessory?: ReactNode;
   isDestructive?: boolean;
@@ -52,8 +52,8 @@ export function Row({
         </View>
         {!!value && <AppText variant="detail">{value}</AppText>}
       </View>
-      {value !== undefined && <Icon name="chevron-right" color={palette.outline} size={14} />}
-      {accessory}
+      {accessory ??
+        (value !== undefined && <Icon name="chevron-right" color={palette.outline} size={14} />)}
     </>
   );
   if (!props.onPress) return <View style={[styles.row, style]}>{content}</View>;

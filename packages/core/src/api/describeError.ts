@@ -9,6 +9,9 @@ const MESSAGES: Record<string, string> = {
   not_found: "This is no longer in your library. It may have been deleted on another device.",
   validation_error: "The server could not accept that. Check what you typed and try again.",
   revision_conflict: "This transcript was changed on another device.",
+  not_editable: "This transcript cannot be changed until its captions are finished.",
+  unsupported_language: "The server cannot caption this language. Choose another in Settings.",
+  request_too_large: "That is more than the server accepts at once.",
   service_unavailable: "The server is not available right now. Try again in a moment.",
   storage_full: "The server has run out of disk space. Try again later.",
 };

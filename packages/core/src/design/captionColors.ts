@@ -1,4 +1,10 @@
-import { getContrastRatio, isDarkColor, MIN_TEXT_CONTRAST, mixColors } from "./color";
+import {
+  getContrastRatio,
+  getReadableColor,
+  isDarkColor,
+  MIN_TEXT_CONTRAST,
+  mixColors,
+} from "./color";
 import { type Palette, palettes } from "./tokens";
 
 export type CaptionColorPair = { textColor: string; backgroundColor: string };
@@ -28,7 +34,7 @@ function getPartialColor(background: string, extreme: string): string {
 
 export function getCaptionColors({ textColor, backgroundColor }: CaptionColorPair): CaptionColors {
   const isDark = isDarkColor(backgroundColor);
-  const extreme = isDark ? "#ffffff" : "#000000";
+  const extreme = getReadableColor(backgroundColor);
   const partialText = getPartialColor(backgroundColor, extreme);
   const palette = palettes[isDark ? "dark" : "light"];
   const [firstSpeaker = partialText, ...otherSpeakers] = palette.speakers.map((color) =>

@@ -38,3 +38,8 @@ export function mixColors(start: string, end: string, fraction: number): string 
   });
   return `#${digits.join("")}`;
 }
+
+/** Returns white or black, whichever has more contrast on `background`. */
+export function getReadableColor(background: string): string {
+  return isDarkColor(background) ? "#ffffff" : "#000000";
+}

@@ -1,5 +1,5 @@
 export { type CaptionColorPair, type CaptionColors, getCaptionColors } from "./captionColors";
-export { getContrastRatio, MIN_TEXT_CONTRAST, mixColors } from "./color";
+export { getContrastRatio, getReadableColor, MIN_TEXT_CONTRAST, mixColors } from "./color";
 export {
   fontSizes,
   getSpeakerColor,

@@ -2,6 +2,7 @@ export { describeDeletion, describeStatus, LIBRARY_TEXTS, SOURCE_LABELS } from "
 export { refreshLibrary, transcriptKeys } from "./queryKeys";
 export {
   type LoadedTranscript,
+  loadTranscript,
   storeSavedTranscript,
   useDeleteTranscripts,
   useTranscript,

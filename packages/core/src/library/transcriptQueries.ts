@@ -7,6 +7,8 @@ import {
 
 import { type Account, useAccount } from "../account";
 import { getData, hasErrorCode, isTransientError } from "../api";
+import { removeDraft } from "../editor/drafts";
+import type { KeyValueStore } from "../platform";
 import { cacheTranscript, readCachedTranscript, removeCachedTranscript } from "./offlineCache";
 import { refreshLibrary, transcriptKeys } from "./queryKeys";
 import type { Transcript } from "./types";
@@ -16,6 +18,10 @@ export type LoadedTranscript = {
   /** The server was unreachable, so this is the copy on the device. */
   isOffline: boolean;
 };
+
+async function removeDeviceCopies(storage: KeyValueStore, id: string): Promise<void> {
+  await Promise.all([removeCachedTranscript(storage, id), removeDraft(storage, id)]);
+}
 
 export async function loadTranscript(
   { api, storage }: Pick<Account, "api" | "storage">,
@@ -29,7 +35,7 @@ export async function loadTranscript(
     await cacheTranscript(storage, transcript).catch(() => undefined);
     return { transcript, isOffline: false };
   } catch (error) {
-    if (hasErrorCode(error, "not_found")) await removeCachedTranscript(storage, id);
+    if (hasErrorCode(error, "not_found")) await removeDeviceCopies(storage, id);
     const transcript = isTransientError(error) ? await readCachedTranscript(storage, id) : null;
     if (!transcript) throw error;
     return { transcript, isOffline: true };
@@ -66,7 +72,7 @@ async function deleteTranscript({ api, storage }: Account, id: string): Promise<
   } catch (error) {
     if (!hasErrorCode(error, "not_found")) throw error;
   }
-  await removeCachedTranscript(storage, id);
+  await removeDeviceCopies(storage, id);
 }
 
 /** Deletes the transcripts with the given IDs, in order, and stops at the first failure. */

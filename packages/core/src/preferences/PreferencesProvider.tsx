@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { useAccount } from "../account";
 import { describeError, isTransientError } from "../api";
 import { PreferencesController } from "./PreferencesController";
-import type { Preferences } from "./schema";
+import type { DisplaySettings, Preferences } from "./schema";
 
 const PreferencesContext = createContext<PreferencesController | null>(null);
 
@@ -73,4 +73,14 @@ export function usePreferencesSaveWarning(): string | null {
       ? "Your changes are saved on this device. They will reach your other devices once the server is back."
       : `Your changes are saved on this device only. ${describeError(error)}`;
   });
+}
+
+/** Returns the display settings and a function that changes some of them. */
+export function useDisplaySettings(): [
+  DisplaySettings,
+  (changes: Partial<DisplaySettings>) => void,
+] {
+  const { preferences, updatePreferences } = usePreferences();
+  const { display } = preferences;
+  return [display, (changes) => updatePreferences({ display: { ...display, ...changes } })];
 }

@@ -16,8 +16,10 @@ export {
 export { type Language, useLanguages } from "./languages";
 export {
   PreferencesProvider,
+  useDisplaySettings,
   usePreferences,
   usePreferencesSaveWarning,
 } from "./PreferencesProvider";
 export type { DisplaySettings, Preferences } from "./schema";
 export { addWord, WORD_LIST_TEXTS } from "./wordLists";
+export { useWordList, type WordListName } from "./useWordList";

@@ -1,5 +1,5 @@
-export const MAX_WORD_LENGTH = 60;
-export const MAX_WORD_COUNT = 100;
+const MAX_WORD_LENGTH = 60;
+const MAX_WORD_COUNT = 200;
 
 export const WORD_LIST_TEXTS = {
   attention: {

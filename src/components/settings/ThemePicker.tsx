@@ -1,0 +1,65 @@
+import { spacing } from "@sayline/core/design";
+import {
+  applyCaptionTheme,
+  CAPTION_THEMES,
+  getThemeSwatch,
+  useDisplaySettings,
+} from "@sayline/core/preferences";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
+import { usePalette } from "@/hooks/usePalette";
+
+export function ThemePicker(): ReactElement {
+  const palette = usePalette();
+  const [display, changeDisplay] = useDisplaySettings();
+  return (
+    <View role="radiogroup" aria-label="Caption theme" style={styles.picker}>
+      {CAPTION_THEMES.map((theme) => {
+        const isSelected = theme.id === display.backgroundTheme;
+        const { textColor, backgroundColor } = getThemeSwatch(display, theme);
+        return (
+          <Touchable
+            key={theme.id}
+            role="radio"
+            aria-label={theme.label}
+            aria-checked={isSelected}
+            style={styles.option}
+            onPress={() => changeDisplay(applyCaptionTheme(display, theme))}
+          >
+            <View
+              style={[
+                styles.ring,
+                { borderColor: isSelected ? palette.live.accent : palette.surface },
+              ]}
+            >
+              <View style={[styles.swatch, { backgroundColor, borderColor: palette.divider }]}>
+                <AppText variant="cardTitle" color={textColor} maxFontSizeMultiplier={1}>
+                  Aa
+                </AppText>
+              </View>
+            </View>
+            <AppText variant="label" color={isSelected ? palette.live.accent : undefined}>
+              {theme.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm, padding: 14 },
+  option: { flexGrow: 1, minWidth: "25%", alignItems: "center", gap: spacing.xs },
+  ring: { alignSelf: "stretch", padding: 2, borderWidth: 3, borderRadius: 15 },
+  swatch: {
+    height: 48,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: 10,
+  },
+});
