@@ -20,7 +20,6 @@ from sayline.speech.sentences import split_sentences
 from sayline.speech.transcriber import FileSegment
 
 READ_SAMPLES = 30 * SAMPLE_RATE
-MAX_BATCH_SIZE = 8
 DETECTION_END_PROGRESS = 0.1
 DIARIZATION_END_PROGRESS = 0.35
 
@@ -43,7 +42,6 @@ class FileTranscription:
     recognizer: ClipRecognizer
     speaker_encoder: SpeakerEncoder
     executor: Executor
-    thread_count: int
     on_progress: Callable[[float], None]
 
     def run(self, speaker_count: int | None, vocabulary: Sequence[str]) -> list[FileSegment]:
@@ -108,20 +106,16 @@ class FileTranscription:
             return [SpeakerTurn(start, end, "A") for start, end in regions]
 
     def _recognize_clips(self, clips: Sequence[Clip], vocabulary: Sequence[str]) -> dict[Clip, str]:
-        def recognize_batch(batch: Sequence[Clip]) -> list[str]:
-            return recognize_speech(self.recognizer, batch, self._read_samples, vocabulary)
+        def recognize_clip(clip: Clip) -> str:
+            return recognize_speech(self.recognizer, clip, self._read_samples, vocabulary)
 
-        # Clips of similar length waste the least padding. Two batches per thread balance the load.
+        # Starting with the longest clips lets all threads finish together.
         clips = sorted(clips, key=lambda clip: clip.sample_count, reverse=True)
-        size = min(MAX_BATCH_SIZE, len(clips) // (2 * self.thread_count) + 1)
-        batches = [clips[start : start + size] for start in range(0, len(clips), size)]
         total_samples, done_samples = sum(clip.sample_count for clip in clips), 0
         texts: dict[Clip, str] = {}
-        for batch, results in zip(
-            batches, self.executor.map(recognize_batch, batches), strict=True
-        ):
-            texts.update(zip(batch, results, strict=True))
-            done_samples += sum(clip.sample_count for clip in batch)
+        for clip, text in zip(clips, self.executor.map(recognize_clip, clips), strict=True):
+            texts[clip] = text
+            done_samples += clip.sample_count
             remaining_fraction = 1 - done_samples / total_samples
             self.on_progress(1 - (1 - DIARIZATION_END_PROGRESS) * remaining_fraction)
         return texts

@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 import numpy as np
 
 from sayline.speech.audio import SAMPLE_RATE, Samples
-from sayline.speech.clip_recognizer import ClipRecognizer, Recognition
+from sayline.speech.clip_recognizer import ClipRecognizer
 from sayline.speech.gain import normalize_gain
 from sayline.speech.segmenter import Clip
 
@@ -34,21 +34,10 @@ def prepare_samples(clip: Clip, read_samples: SampleReader) -> Samples:
 
 
 def recognize_speech(
-    recognizer: ClipRecognizer,
-    clips: Sequence[Clip],
-    read_samples: SampleReader,
-    vocabulary: Sequence[str],
-) -> list[str]:
-    """Return the text of each clip; it is empty for a clip that was probably not speech."""
-    inputs = [prepare_samples(clip, read_samples) for clip in clips]
-    recognitions = recognizer.recognize_clips(inputs, vocabulary)
-    return [
-        recognition.text if _is_accepted(clip, recognition) else ""
-        for clip, recognition in zip(clips, recognitions, strict=True)
-    ]
-
-
-def _is_accepted(clip: Clip, recognition: Recognition) -> bool:
-    if not any(character.isalnum() for character in recognition.text):
-        return False
-    return is_certain_speech(clip) or (recognition.confidence or 0) >= MIN_UNCERTAIN_CONFIDENCE
+    recognizer: ClipRecognizer, clip: Clip, read_samples: SampleReader, vocabulary: Sequence[str]
+) -> str:
+    """Return the text of `clip`, or an empty string if it was probably not speech."""
+    (recognition,) = recognizer.recognize_clips([prepare_samples(clip, read_samples)], vocabulary)
+    has_words = any(character.isalnum() for character in recognition.text)
+    is_confident = (recognition.confidence or 0) >= MIN_UNCERTAIN_CONFIDENCE
+    return recognition.text if has_words and (is_certain_speech(clip) or is_confident) else ""

@@ -94,7 +94,10 @@ class SpeechStream:
             return False
         self._partial_decoder = PartialDecoder(self._draft_recognizer, self._read_samples)
         clips = [clip for clip in clips if is_possible_speech(clip)]
-        texts = recognize_speech(self._recognizer, clips, self._read_samples, self._vocabulary)
+        texts = [
+            recognize_speech(self._recognizer, clip, self._read_samples, self._vocabulary)
+            for clip in clips
+        ]
         for clip, text in zip(clips, texts, strict=True):
             if text:
                 start, end = clip.start_sample, min(clip.end_sample, self._end_sample)

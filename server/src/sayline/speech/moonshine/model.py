@@ -7,11 +7,13 @@ import numpy as np
 import onnxruntime
 from numpy.typing import NDArray
 
-from sayline.speech.audio import Samples
+from sayline.speech.audio import SAMPLE_RATE, Samples
 from sayline.speech.inference import create_inference_session
 from sayline.speech.moonshine.tokenizer import read_token_table
 
 SAMPLES_PER_ENCODER_FRAME = 384
+MAX_TOKENS_PER_SECOND = 10
+EXTRA_TOKEN_COUNT = 4
 LAYER_COUNT = 6
 EMPTY_CACHE = np.zeros((1, 8, 0, 36), np.float32)
 SELF_CACHE_NAMES = [f"{n}.decoder.{kind}" for n in range(LAYER_COUNT) for kind in ("key", "value")]
@@ -25,36 +27,39 @@ class MoonshineModel:
         self._encoder = create_inference_session(directory / "encoder_model.ort")
         self._decoder = create_inference_session(directory / "decoder_model_merged.ort")
         self.token_table = read_token_table(directory / "tokenizer.bin")
+        self.token_ids = {piece: token for token, piece in enumerate(self.token_table)}
 
-    def encode_clip(self, clip: Samples) -> Tensor:
-        """Return one row of features per 384 samples. `clip` needs at least 895 samples."""
+    def encode_clip(self, clip: Samples) -> "Decoder":
+        """Run the encoder, which needs at least 895 samples, and return a decoder for `clip`."""
         inputs = {"input_values": clip[None], "attention_mask": np.ones((1, len(clip)), np.int64)}
-        features: Tensor = self._encoder.run(None, inputs)[0][0]
-        return features
-
-    def create_decoder(self, encodings: Sequence[Tensor]) -> "Decoder":
-        return Decoder(self._decoder, encodings)
+        return Decoder(self._decoder, self._encoder.run(None, inputs)[0][0])
 
 
 class Decoder:
-    """The attention caches for one row per clip, or for several rows that share one clip."""
+    """The attention caches for a batch of hypotheses of one clip, one per row.
 
-    def __init__(self, session: onnxruntime.InferenceSession, encodings: Sequence[Tensor]) -> None:
+    The graph broadcasts the clip's cross-attention cache to all rows, so four rows cost about a
+    quarter more than one.
+    """
+
+    def __init__(self, session: onnxruntime.InferenceSession, encoding: Tensor) -> None:
         self._session = session
-        frame_count = max(len(encoding) for encoding in encodings)
-        self._features = np.stack(
-            [np.pad(encoding, ((0, frame_count - len(encoding)), (0, 0))) for encoding in encodings]
-        )
+        self._encoding = encoding
         # The graph takes the mask in samples, not in encoder frames.
-        self._mask = np.zeros((len(encodings), frame_count * SAMPLES_PER_ENCODER_FRAME), np.int64)
-        for row, encoding in enumerate(encodings):
-            self._mask[row, : len(encoding) * SAMPLES_PER_ENCODER_FRAME] = 1
+        self._mask = np.ones((1, len(encoding) * SAMPLES_PER_ENCODER_FRAME), np.int64)
         self._cache = dict.fromkeys(SELF_CACHE_NAMES + CROSS_CACHE_NAMES, EMPTY_CACHE)
 
+    @property
+    def token_limit(self) -> int:
+        duration = len(self._encoding) * SAMPLES_PER_ENCODER_FRAME / SAMPLE_RATE
+        return int(duration * MAX_TOKENS_PER_SECOND) + EXTRA_TOKEN_COUNT
+
     def start(self, tokens: Sequence[int]) -> Tensor:
-        """Feed `tokens` to every row and return logits of shape (row, position, token)."""
-        token_rows = [tokens] * len(self._features)
-        return self._run(token_rows, SELF_CACHE_NAMES + CROSS_CACHE_NAMES, use_cache=False)
+        """Feed `tokens` to a single row and return logits of shape (position, token)."""
+        logits: Tensor = self._run([tokens], SELF_CACHE_NAMES + CROSS_CACHE_NAMES, use_cache=False)[
+            0
+        ]
+        return logits
 
     def step(self, tokens: Sequence[int]) -> Tensor:
         """Feed one token to each row and return logits of shape (row, token)."""
@@ -64,11 +69,6 @@ class Decoder:
         """Drop, reorder or repeat rows."""
         for name in SELF_CACHE_NAMES:
             self._cache[name] = self._cache[name][rows]
-        # The graph broadcasts a single clip to all rows, which makes a beam cheap.
-        if len(self._features) > 1:
-            self._features, self._mask = self._features[rows], self._mask[rows]
-            for name in CROSS_CACHE_NAMES:
-                self._cache[name] = self._cache[name][rows]
 
     def truncate(self, token_count: int) -> None:
         """Discard all but the first `token_count` tokens fed."""
@@ -80,7 +80,7 @@ class Decoder:
     ) -> Tensor:
         inputs = {
             "input_ids": np.array(token_rows, np.int64),
-            "encoder_hidden_states": self._features,
+            "encoder_hidden_states": self._encoding[None],
             "encoder_attention_mask": self._mask,
             "use_cache_branch": np.array([use_cache]),
             **{f"past_key_values.{name}": tensor for name, tensor in self._cache.items()},

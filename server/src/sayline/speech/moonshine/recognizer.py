@@ -6,13 +6,11 @@ from itertools import pairwise
 from sayline.speech.audio import Samples
 from sayline.speech.clip_recognizer import DraftWord, Recognition
 from sayline.speech.inference import locate_package_file
+from sayline.speech.moonshine.beam_search import Hypothesis, search_beam
+from sayline.speech.moonshine.biasing import VocabularyBias
+from sayline.speech.moonshine.draft_search import search_from_draft
+from sayline.speech.moonshine.loops import collapse_loop
 from sayline.speech.moonshine.model import MoonshineModel
-from sayline.speech.moonshine.search import (
-    Hypothesis,
-    collapse_loop,
-    search_from_draft,
-    search_greedy,
-)
 from sayline.speech.moonshine.tokenizer import decode_tokens
 
 PUNCTUATION = {b".", b",", b"?", b"!", b"...", b"-"}
@@ -29,10 +27,9 @@ class MoonshineRecognizer:
     def recognize_clips(
         self, clips: Sequence[Samples], vocabulary: Sequence[str] = ()
     ) -> Sequence[Recognition]:
-        if not clips:
-            return []
-        encodings = [self._model.encode_clip(clip) for clip in clips]
-        return [self._create_recognition(h) for h in search_greedy(self._model, encodings)]
+        bias = VocabularyBias(self._model.token_table, self._model.token_ids, vocabulary)
+        hypotheses = (search_beam(self._model.encode_clip(clip), bias) for clip in clips)
+        return [self._create_recognition(hypothesis) for hypothesis in hypotheses]
 
     def revise_draft(
         self, clip: Samples, draft: Sequence[DraftWord], fixed_count: int
@@ -44,10 +41,8 @@ class MoonshineRecognizer:
             forced_count and self._model.token_table[draft_tokens[forced_count - 1]] in PUNCTUATION
         ):
             forced_count -= 1
-        encoding = self._model.encode_clip(clip)
-        return self._group_words(
-            *search_from_draft(self._model, encoding, draft_tokens, forced_count)
-        )
+        decoder = self._model.encode_clip(clip)
+        return self._group_words(*search_from_draft(decoder, draft_tokens, forced_count))
 
     def _group_words(self, tokens: list[int], probabilities: list[float]) -> list[DraftWord]:
         table = self._model.token_table
