@@ -1,0 +1,70 @@
+import { spacing } from "@sayline/core/design";
+import { type CaptionRow, LIVE_TEXT } from "@sayline/core/live";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { type ReactElement, useCallback, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { CaptionRowView } from "./CaptionRowView";
+import { CaptionText } from "./CaptionText";
+import { PillButton } from "./PillButton";
+import type { SpeechRowActions } from "./SpeechRow";
+import { useAutoScroll } from "./useAutoScroll";
+import { useCaptionRows } from "./useCaptionRows";
+
+const POSITION_OPTIONS = { startRenderingFromBottom: true };
+
+const getRowId = (row: CaptionRow): string => row.id;
+const getRowKind = (row: CaptionRow): string => row.kind;
+
+/** Every caption of the session, growing from the bottom. `actions` must keep its identity. */
+export function CaptionList({ actions }: { actions: SpeechRowActions }): ReactElement {
+  const rows = useCaptionRows();
+  const listRef = useRef<FlashListRef<CaptionRow>>(null);
+  const isMotionReduced = useReducedMotion();
+  const { isFollowing, resumeFollowing, scrollProps } = useAutoScroll((isJump) =>
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: !isJump && !isMotionReduced }),
+  );
+  const renderItem = useCallback<ListRenderItem<CaptionRow>>(
+    ({ item }) => <CaptionRowView row={item} actions={actions} />,
+    [actions],
+  );
+
+  if (rows.length === 0) {
+    return (
+      <View style={styles.empty}>
+        <CaptionText isPartial>{LIVE_TEXT.waiting}</CaptionText>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="caption-list"
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={getRowId}
+        getItemType={getRowKind}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        {...scrollProps}
+      />
+      {!isFollowing && (
+        <PillButton
+          icon="arrow-down"
+          label={LIVE_TEXT.jumpToLatest}
+          isPrimary
+          onPress={resumeFollowing}
+          style={styles.jumpButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  empty: { flex: 1, justifyContent: "flex-end", overflow: "hidden", paddingHorizontal: spacing.xl },
+  jumpButton: { position: "absolute", bottom: 0, alignSelf: "center" },
+});

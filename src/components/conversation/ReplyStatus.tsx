@@ -1,0 +1,82 @@
+import type { Reply } from "@sayline/core/conversation";
+import { spacing } from "@sayline/core/design";
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { CHROME_MAX_FONT_SCALE } from "@/components/captions/layout";
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { usePalette } from "@/hooks/usePalette";
+
+const ICONS: Record<Exclude<Reply["status"], "preparing">, IconName> = {
+  playing: "volume-up",
+  finished: "check-circle",
+  stopped: "volume-mute",
+  failed: "exclamation-triangle",
+};
+
+type Props = { reply: Reply; onStop: () => void; onRepeat: () => void };
+
+/** Shows a user who cannot hear the reply whether it is being spoken, and how it ended. */
+export function ReplyStatus({ reply: { status, label }, onStop, onRepeat }: Props): ReactElement {
+  const { conversation, danger, divider } = usePalette();
+  const isActive = status === "preparing" || status === "playing";
+  const restingColor = status === "failed" ? danger : conversation.accent;
+  const color = isActive ? conversation.onStrong : restingColor;
+  const textProps = { color, maxFontSizeMultiplier: CHROME_MAX_FONT_SCALE };
+  // A screen reader must not talk over the reply, so only its end is announced.
+  useAnnouncement(isActive ? null : label);
+
+  return (
+    <View
+      testID="reply-status"
+      style={[
+        styles.row,
+        { borderColor: divider },
+        isActive && { backgroundColor: conversation.strong },
+      ]}
+    >
+      {status === "preparing" ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        <Icon name={ICONS[status]} color={color} size={16} />
+      )}
+      <AppText variant="label" style={styles.label} {...textProps}>
+        {label}
+      </AppText>
+      <Touchable
+        aria-label={isActive ? "Stop speaking" : "Repeat"}
+        onPress={isActive ? onStop : onRepeat}
+        style={styles.action}
+      >
+        <Icon name={isActive ? "volume-mute" : "redo"} color={color} size={13} />
+        <AppText variant="label" {...textProps}>
+          {isActive ? "Stop" : "Repeat"}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    // Reaches the top edge of the panel.
+    marginTop: -spacing.md,
+    paddingLeft: spacing.screen,
+    borderBottomWidth: 1,
+  },
+  label: { flex: 1, fontSize: 15 },
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    minHeight: 44,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.screen,
+  },
+});
