@@ -2,7 +2,12 @@ export { type EditorSegment, speakerLabelSchema, titleSchema, TYPED_SPEAKER_KEY 
 export { listDraftIds } from "./drafts";
 export type { TranscriptEditor } from "./editor";
 export { canSplitSegment } from "./edits";
-export { describeGap, describeUnsavedChanges, EDITOR_MESSAGES } from "./messages";
+export {
+  describeGap,
+  describeTranscript,
+  describeUnsavedChanges,
+  EDITOR_MESSAGES,
+} from "./messages";
 export type { EditorRow, GapRow } from "./rows";
 export type { TextPart } from "./search";
 export {

@@ -1,4 +1,5 @@
-import { formatCount, formatTime } from "../format";
+import { formatCount, formatDate, formatTime } from "../format";
+import { SOURCE_LABELS, type Transcript } from "../library";
 import type { GapRow } from "./rows";
 
 export const EDITOR_MESSAGES = {
@@ -35,4 +36,12 @@ export function describeUnsavedChanges(changeCount: number): string {
 
 export function describeGap({ startMs, endMs }: GapRow): string {
   return `No captions from ${formatTime(startMs)} to ${formatTime(endMs)}`;
+}
+
+/** Returns a line such as "File · 6 Jan · 1:02:45 · 2 speakers". */
+export function describeTranscript(transcript: Transcript): string {
+  const { source, createdAt, durationMs, speakerCount } = transcript;
+  const parts = [SOURCE_LABELS[source], formatDate(createdAt), formatTime(durationMs)];
+  if (speakerCount > 0) parts.push(formatCount(speakerCount, "speaker"));
+  return parts.join(" · ");
 }

@@ -20,6 +20,23 @@ export function isAtSegmentStart(segment: EditorSegment, positionMs: number): bo
   return Math.abs(positionMs - segment.startMs) <= SEEK_TOLERANCE_MS;
 }
 
+/**
+ * Returns the words of `segment` to show at `positionMs`. Text longer than `maxLength` is cut
+ * between words into pages of similar length, which share the segment's time equally.
+ */
+export function getCaptionPage(segment: EditorSegment, positionMs: number, maxLength: number) {
+  const { text, startMs, endMs } = segment;
+  const pageCount = Math.ceil(text.length / maxLength);
+  const pages = new Map<number, string[]>();
+  for (const { index, 0: word } of text.matchAll(/\S+/g)) {
+    const pageIndex = Math.floor((index * pageCount) / text.length);
+    pages.set(pageIndex, [...(pages.get(pageIndex) ?? []), word]);
+  }
+  const fraction = Math.max(0, positionMs - startMs) / Math.max(1, endMs - startMs);
+  const currentIndex = Math.min(Math.floor(fraction * pages.size), pages.size - 1);
+  return [...pages.values()][currentIndex]?.join(" ") ?? "";
+}
+
 /** Averages `peaks` into `barCount` bars, scaled so that the highest bar is 1. */
 export function resamplePeaks(peaks: number[], barCount: number): number[] {
   const bars = Array.from({ length: barCount }, (_, index) => {

@@ -12,7 +12,7 @@ export {
   hasAllowedExtension,
   SPEAKER_COUNT_OPTIONS,
 } from "./limits";
-export { JOB_STEPS, type JobResult } from "./status";
+export { describeUpload, JOB_STEPS, type JobResult } from "./status";
 export type { LocalUpload } from "./UploadManager";
 export { UploadsProvider } from "./UploadsProvider";
 export { useUploadForm } from "./useUploadForm";

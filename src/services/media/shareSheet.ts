@@ -1,0 +1,28 @@
+import type * as Sharing from "expo-sharing";
+
+import type { FileSystemModule } from "@/services/live/fileSystem";
+
+import type { ShareSheet } from "./types";
+
+export function createShareSheet(
+  sharing: Pick<typeof Sharing, "shareAsync">,
+  { Directory, File, Paths }: FileSystemModule,
+): ShareSheet {
+  const directory = new Directory(Paths.cache, "exports");
+
+  function clear(): void {
+    if (directory.exists) directory.delete();
+  }
+
+  return {
+    clear,
+    async shareFile({ name, mediaType, bytes }) {
+      // An Android app may read the file after the sheet closes, so it stays until the next share.
+      clear();
+      directory.create();
+      const file = new File(directory, name);
+      file.write(bytes);
+      await sharing.shareAsync(file.uri, { mimeType: mediaType, dialogTitle: name });
+    },
+  };
+}
