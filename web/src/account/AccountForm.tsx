@@ -1,6 +1,4 @@
-import { describeError } from "@sayline/core/api";
-import { useState, type ReactNode } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
+import type { ReactNode } from "react";
 import { Link, useLocation } from "react-router";
 
 import { Banner } from "../ui/Banner";
@@ -8,43 +6,35 @@ import { Button } from "../ui/Button";
 import { usePageTitle } from "../ui/usePageTitle";
 import styles from "./AccountForm.module.css";
 
-interface AccountFormProps<Values extends FieldValues> {
+interface AccountFormProps {
   title: string;
   description: string;
   submitLabel: string;
-  form: UseFormReturn<Values>;
-  /** A rejection is shown above the button, and the fields keep their values. */
-  onSubmit: (values: Values) => Promise<void>;
+  /** The result of `useAccountForm`. */
+  submission: { submit: () => void; isSubmitting: boolean; submitError: string | null };
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function AccountForm<Values extends FieldValues>({
+export function AccountForm({
   title,
   description,
   submitLabel,
-  form,
-  onSubmit,
+  submission: { submit, isSubmitting, submitError },
   footer,
   children,
-}: AccountFormProps<Values>) {
+}: AccountFormProps) {
   usePageTitle(title);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  async function submitValues(values: Values) {
-    setErrorMessage(null);
-    await onSubmit(values).catch((error: unknown) => setErrorMessage(describeError(error)));
-  }
 
   return (
-    <form className={styles.form} noValidate onSubmit={form.handleSubmit(submitValues)}>
+    <form className={styles.form} noValidate onSubmit={submit}>
       <div>
         <h1>{title}</h1>
         <p className={styles.description}>{description}</p>
       </div>
       {children}
-      {errorMessage && <Banner tone="danger" message={errorMessage} />}
-      <Button type="submit" isBusy={form.formState.isSubmitting}>
+      {submitError && <Banner tone="danger" message={submitError} />}
+      <Button type="submit" isBusy={isSubmitting}>
         {submitLabel}
       </Button>
       <div className={styles.footer}>{footer}</div>

@@ -1,6 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { MIN_PASSWORD_LENGTH, registerFormSchema, useAuth } from "@sayline/core/account";
-import { useForm } from "react-hook-form";
+import {
+  MIN_PASSWORD_LENGTH,
+  registerFormSchema,
+  useAccountForm,
+  useAuth,
+} from "@sayline/core/account";
 
 import { TextField } from "../ui/TextField";
 import { AccountForm, AccountLink } from "./AccountForm";
@@ -8,7 +11,11 @@ import { PasswordField } from "./PasswordField";
 
 export function RegisterPage() {
   const auth = useAuth();
-  const form = useForm({ resolver: zodResolver(registerFormSchema) });
+  const { form, ...submission } = useAccountForm(
+    registerFormSchema,
+    { email: "", password: "" },
+    (values) => auth.register(values),
+  );
   const { errors } = form.formState;
 
   return (
@@ -16,8 +23,7 @@ export function RegisterPage() {
       title="Create an account"
       description="Your transcripts and settings follow you between phone and computer."
       submitLabel="Create account"
-      form={form}
-      onSubmit={(values) => auth.register(values)}
+      submission={submission}
       footer={
         <p>
           Already have an account? <AccountLink to="/sign-in">Sign in</AccountLink>

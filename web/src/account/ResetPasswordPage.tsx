@@ -1,11 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import {
   MIN_PASSWORD_LENGTH,
   newPasswordFormSchema,
   resetRequestFormSchema,
+  useAccountForm,
   useAuth,
 } from "@sayline/core/account";
-import { useForm } from "react-hook-form";
 import { useLocation, useNavigate } from "react-router";
 
 import { Button } from "../ui/Button";
@@ -29,18 +28,21 @@ export function ResetPasswordPage() {
 
 function RequestCodeStep({ onCodeSent }: { onCodeSent: (email: string) => void }) {
   const auth = useAuth();
-  const form = useForm({ resolver: zodResolver(resetRequestFormSchema) });
+  const { form, ...submission } = useAccountForm(
+    resetRequestFormSchema,
+    { email: "" },
+    async ({ email }) => {
+      await auth.requestPasswordReset(email);
+      onCodeSent(email);
+    },
+  );
 
   return (
     <AccountForm
       title="Reset your password"
       description="We will email you a code to set a new one."
       submitLabel="Send code"
-      form={form}
-      onSubmit={async ({ email }) => {
-        await auth.requestPasswordReset(email);
-        onCodeSent(email);
-      }}
+      submission={submission}
       footer={<AccountLink to="/sign-in">Back to sign in</AccountLink>}
     >
       <TextField
@@ -56,7 +58,11 @@ function RequestCodeStep({ onCodeSent }: { onCodeSent: (email: string) => void }
 
 function NewPasswordStep({ email, onRestart }: { email: string; onRestart: () => void }) {
   const auth = useAuth();
-  const form = useForm({ resolver: zodResolver(newPasswordFormSchema) });
+  const { form, ...submission } = useAccountForm(
+    newPasswordFormSchema,
+    { code: "", password: "" },
+    (values) => auth.confirmPasswordReset({ ...values, email }),
+  );
   const { errors } = form.formState;
 
   return (
@@ -64,8 +70,7 @@ function NewPasswordStep({ email, onRestart }: { email: string; onRestart: () =>
       title="Check your email"
       description={`If ${email} has an account, a code is on its way.`}
       submitLabel="Set new password"
-      form={form}
-      onSubmit={(values) => auth.confirmPasswordReset({ ...values, email })}
+      submission={submission}
       footer={
         <Button variant="text" onClick={onRestart}>
           Ask for a new code

@@ -1,6 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { SIGN_OUT_MESSAGES, signInFormSchema, useAuth, useAuthState } from "@sayline/core/account";
-import { useForm } from "react-hook-form";
+import {
+  SIGN_OUT_MESSAGES,
+  signInFormSchema,
+  useAccountForm,
+  useAuth,
+  useAuthState,
+} from "@sayline/core/account";
 
 import { Banner } from "../ui/Banner";
 import { TextField } from "../ui/TextField";
@@ -10,7 +14,11 @@ import { PasswordField } from "./PasswordField";
 export function SignInPage() {
   const auth = useAuth();
   const authState = useAuthState();
-  const form = useForm({ resolver: zodResolver(signInFormSchema) });
+  const { form, ...submission } = useAccountForm(
+    signInFormSchema,
+    { email: "", password: "" },
+    (values) => auth.signIn(values),
+  );
   const { errors } = form.formState;
   const signOutReason = authState.status === "signedOut" && authState.reason;
 
@@ -19,8 +27,7 @@ export function SignInPage() {
       title="Sign in"
       description="Use the same account as on your phone."
       submitLabel="Sign in"
-      form={form}
-      onSubmit={(values) => auth.signIn(values)}
+      submission={submission}
       footer={
         <>
           <AccountLink to="/reset-password">Forgot your password?</AccountLink>

@@ -8,8 +8,7 @@ import {
   getThemeSwatch,
   LINE_SPACING_RANGE,
   TEXT_COLOR_OPTIONS,
-  usePreferences,
-  type DisplaySettings,
+  useDisplaySettings,
 } from "@sayline/core/preferences";
 
 import { Banner } from "../ui/Banner";
@@ -20,12 +19,8 @@ import { ChoiceGroup } from "./ChoiceGroup";
 import { ColorChoice } from "./ColorChoice";
 
 export function CaptionStyleControls() {
-  const { preferences, updatePreferences } = usePreferences();
-  const { display } = preferences;
+  const [display, updateDisplay] = useDisplaySettings();
   const contrastWarning = getContrastWarning(display);
-
-  const updateDisplay = (changes: Partial<DisplaySettings>) =>
-    updatePreferences({ display: { ...display, ...changes } });
 
   function selectTheme(themeId: string) {
     const theme = CAPTION_THEMES.find(({ id }) => id === themeId);

@@ -1,4 +1,4 @@
-import { useCaptionStyle, usePreferences } from "@sayline/core/preferences";
+import { useCaptionStyle, useDisplaySettings } from "@sayline/core/preferences";
 
 import { CardRow, Section } from "../ui/Section";
 import { Switch } from "../ui/Switch";
@@ -8,8 +8,7 @@ import styles from "./SettingsPage.module.css";
 
 export function CaptionStyleSection() {
   const captionStyle = useCaptionStyle();
-  const { preferences, updatePreferences } = usePreferences();
-  const { display } = preferences;
+  const [display, updateDisplay] = useDisplaySettings();
 
   return (
     <Section title="Caption style">
@@ -27,7 +26,7 @@ export function CaptionStyleSection() {
           label="Keep screen awake"
           description="While live captions are running"
           checked={display.keepAwake}
-          onChange={(keepAwake) => updatePreferences({ display: { ...display, keepAwake } })}
+          onChange={(keepAwake) => updateDisplay({ keepAwake })}
         />
       </CardRow>
     </Section>

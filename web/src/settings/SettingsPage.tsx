@@ -16,7 +16,7 @@ import { WordListEditor } from "./WordListEditor";
 
 export function SettingsPage() {
   const { preferences, updatePreferences } = usePreferences();
-  const { attention, vocabulary } = preferences;
+  const { attention } = preferences;
   const saveWarning = usePreferencesSaveWarning();
 
   return (
@@ -30,11 +30,7 @@ export function SettingsPage() {
         <div className={styles.column}>
           <Section title={WORD_LIST_TEXTS.attention.title}>
             <CardRow>
-              <WordListEditor
-                kind="attention"
-                words={attention.words}
-                onChange={(words) => updatePreferences({ attention: { ...attention, words } })}
-              />
+              <WordListEditor name="attention" />
             </CardRow>
             <CardRow>
               <Switch
@@ -49,11 +45,7 @@ export function SettingsPage() {
           </Section>
           <Section title={WORD_LIST_TEXTS.vocabulary.title}>
             <CardRow>
-              <WordListEditor
-                kind="vocabulary"
-                words={vocabulary}
-                onChange={(words) => updatePreferences({ vocabulary: words })}
-              />
+              <WordListEditor name="vocabulary" />
             </CardRow>
           </Section>
           <AccountSection />

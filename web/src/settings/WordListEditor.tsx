@@ -1,5 +1,5 @@
-import { addWord, WORD_LIST_TEXTS } from "@sayline/core/preferences";
-import { useRef, useState, type FormEvent } from "react";
+import { useWordList, WORD_LIST_TEXTS, type WordListName } from "@sayline/core/preferences";
+import { useRef, type FormEvent } from "react";
 import { FaTimes } from "react-icons/fa";
 
 import { Button } from "../ui/Button";
@@ -7,29 +7,18 @@ import { IconButton } from "../ui/IconButton";
 import { TextField } from "../ui/TextField";
 import styles from "./WordListEditor.module.css";
 
-interface WordListEditorProps {
-  kind: keyof typeof WORD_LIST_TEXTS;
-  words: string[];
-  onChange: (words: string[]) => void;
-}
-
-export function WordListEditor({ kind, words, onChange }: WordListEditorProps) {
-  const texts = WORD_LIST_TEXTS[kind];
+export function WordListEditor({ name }: { name: WordListName }) {
+  const texts = WORD_LIST_TEXTS[name];
+  const { words, input, error, setInput, addInput, removeWord } = useWordList(name);
   const inputRef = useRef<HTMLInputElement>(null);
-  const [input, setInput] = useState("");
-  const [error, setError] = useState<string>();
 
   function submitWord(event: FormEvent) {
     event.preventDefault();
-    const result = addWord(words, input);
-    setError(result.error);
-    if (!result.words) return;
-    onChange(result.words);
-    setInput("");
+    addInput();
   }
 
-  function removeWord(word: string) {
-    onChange(words.filter((other) => other !== word));
+  function removeAndRefocus(word: string) {
+    removeWord(word);
     inputRef.current?.focus();
   }
 
@@ -44,11 +33,8 @@ export function WordListEditor({ kind, words, onChange }: WordListEditorProps) {
           isLabelHidden
           autoComplete="off"
           value={input}
-          error={error}
-          onChange={(event) => {
-            setInput(event.target.value);
-            setError(undefined);
-          }}
+          error={error ?? undefined}
+          onChange={(event) => setInput(event.target.value)}
         />
         <Button type="submit" variant="outline">
           Add
@@ -64,7 +50,7 @@ export function WordListEditor({ kind, words, onChange }: WordListEditorProps) {
               <IconButton
                 icon={FaTimes}
                 label={`Remove ${word}`}
-                onClick={() => removeWord(word)}
+                onClick={() => removeAndRefocus(word)}
               />
             </li>
           ))}

@@ -7,3 +7,9 @@
 .viewportHeight {
   height: 100dvh;
 }
+
+@media (width >= 860px) and (height >= 520px) {
+  .layout:has([data-fills-viewport]) {
+    height: 100dvh;
+  }
+}
