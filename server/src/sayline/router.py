@@ -6,6 +6,7 @@ from sayline import health
 from sayline.accounts import routes as accounts
 from sayline.exports import routes as exports
 from sayline.jobs import routes as jobs
+from sayline.live import routes as live
 from sayline.media import routes as media
 from sayline.openapi import get_operation_id
 from sayline.preferences import routes as preferences
@@ -24,6 +25,7 @@ def create_router() -> APIRouter:
     router.include_router(preferences.router)
     router.include_router(transcripts.router)
     router.include_router(exports.router)
+    router.include_router(live.router)
     router.include_router(uploads.router)
     router.include_router(jobs.router)
     router.include_router(media.router)

@@ -1,0 +1,1 @@
+"""Background jobs. PostgreSQL holds their state; Celery only wakes the workers."""

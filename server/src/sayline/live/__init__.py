@@ -1,0 +1,1 @@
+"""Live captions: the WebSocket, backfill, coverage and the end of a session."""

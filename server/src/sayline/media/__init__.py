@@ -1,0 +1,1 @@
+"""Media files: storage layout, decoding, playback copies and their routes."""
