@@ -13,10 +13,12 @@ from sayline.accounts.models import User
 from sayline.app import create_app
 from sayline.database import create_database_engine, create_session_factory
 from sayline.mail import create_mailer
+from sayline.media.models import PendingMediaDeletion
 from sayline.migration import migrate_database
 from sayline.settings import Settings
 from tests.support import accounts, transcripts
 from tests.support.fake_transcriber import FakeTranscriber
+from tests.support.jobs import InProcessWorker
 
 
 @pytest.fixture(scope="session")
@@ -39,6 +41,7 @@ def session_factory(database_engine):
     """Sessions on a database without rows."""
     with database_engine.begin() as connection:
         connection.execute(delete(User))
+        connection.execute(delete(PendingMediaDeletion))
     return create_session_factory(database_engine)
 
 
@@ -100,3 +103,15 @@ def client(app, account):
 def insert_transcript(session_factory, account):
     """Inserts a ready transcript of `account`: `insert_transcript(segments, **columns)`."""
     return functools.partial(transcripts.insert_transcript, session_factory, account.id)
+
+
+@pytest.fixture
+def worker(settings, session_factory, transcriber):
+    return InProcessWorker(settings, session_factory, transcriber)
+
+
+@pytest.fixture
+def stalled_transcriber(transcriber):
+    transcriber.stall()
+    yield transcriber
+    transcriber.resume()

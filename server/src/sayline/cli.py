@@ -1,6 +1,7 @@
 """The `sayline` command."""
 
 import json
+from pathlib import Path
 
 import typer
 
@@ -21,6 +22,7 @@ def run_migrations() -> None:
 
 
 @app.command("openapi")
-def print_openapi_document() -> None:
-    """Print the API's OpenAPI document."""
-    print(json.dumps(create_openapi_document(create_router()), indent=2))
+def write_openapi_document(output_path: Path) -> None:
+    """Write the API's OpenAPI document to OUTPUT_PATH."""
+    document = create_openapi_document(create_router())
+    output_path.write_text(json.dumps(document, indent=2) + "\n", newline="\n")

@@ -35,3 +35,11 @@ def create_account(session_factory, settings, *, storage_quota_bytes=None):
         session.flush()
         login = create_login_session(session, settings, user.id)
     return Account(user.id, user.email, login.api_token, login.media_token)
+
+
+def log_in(client, email, password=PASSWORD):
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def get_account_status(client, token):
+    return client.get("/account", headers={"Authorization": f"Bearer {token}"}).status_code

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy.dialects.postgresql import Range
 
 from sayline.transcripts.models import Transcript
-from tests.support.transcripts import build_segments, build_typed_line
+from tests.support.transcripts import build_segments, build_typed_line, upload_file
 
 
 def create_live_transcript(client, **fields):
@@ -115,3 +115,7 @@ def test_deletion_frees_quota_immediately(client, insert_transcript):
     client.delete(f"/transcripts/{transcript_id}")
 
     assert client.get("/account").json()["storageUsedBytes"] == 3_000_000_000
+
+
+def test_file_transcript_is_titled_after_its_file(client):
+    assert upload_file(client)["title"] == "call"

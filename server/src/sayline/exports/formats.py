@@ -28,11 +28,15 @@ MEDIA_TYPES = {
     ExportFormat.VTT: "text/vtt",
 }
 
-# SRT has no escape syntax, and players read <b>, {\an8}, \N and --> in a cue as markup.
+# SRT has no escape syntax, and players read <b>, \N and --> in a cue as markup.
 # An invisible word joiner at these positions makes them plain text.
-SRT_MARKUP_POSITION = re.compile(r"(?<=[<{\\])|(?<=--)(?=>)")
+SRT_MARKUP_POSITION = re.compile(r"(?<=[<\\])|(?<=--)(?=>)")
 BACKSLASH_POSITION = re.compile(r"(?<=\\)")
 WORD_JOINER = "\N{WORD JOINER}"
+# Players built on FFmpeg hide all SRT text between ASCII braces.
+FULLWIDTH_BRACES = str.maketrans(
+    "{}", "\N{FULLWIDTH LEFT CURLY BRACKET}\N{FULLWIDTH RIGHT CURLY BRACKET}"
+)
 
 
 def render_transcript(transcript: Transcript, export_format: ExportFormat) -> str:
@@ -48,7 +52,7 @@ def render_transcript(transcript: Transcript, export_format: ExportFormat) -> st
 
 
 def escape_srt_line(line: str) -> str:
-    return SRT_MARKUP_POSITION.sub(WORD_JOINER, line)
+    return SRT_MARKUP_POSITION.sub(WORD_JOINER, line).translate(FULLWIDTH_BRACES)
 
 
 def escape_vtt_line(line: str) -> str:

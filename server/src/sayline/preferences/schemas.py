@@ -5,9 +5,8 @@ from pydantic import Field
 from sayline.schemas import LanguageCode, Schema, TrimmedText
 
 HexColor = Annotated[str, Field(pattern=r"^#[0-9a-fA-F]{6}$")]
-Term = Annotated[TrimmedText, Field(max_length=60)]
 QuickPhrases = Annotated[list[Annotated[TrimmedText, Field(max_length=500)]], Field(max_length=50)]
-Vocabulary = Annotated[list[Term], Field(max_length=200)]
+Terms = Annotated[list[Annotated[TrimmedText, Field(max_length=60)]], Field(max_length=200)]
 
 
 class DisplaySettings(Schema):
@@ -27,7 +26,7 @@ class VoiceSettings(Schema):
 
 
 class AttentionSettings(Schema):
-    words: list[Term] = Field(max_length=50)
+    words: Terms
     alert_on_speech_resume: bool
 
 
@@ -53,7 +52,7 @@ class Preferences(Schema):
         ]
     )
     attention: AttentionSettings = AttentionSettings(words=[], alert_on_speech_resume=False)
-    vocabulary: Vocabulary = Field(default=[])
+    vocabulary: Terms = Field(default=[])
 
 
 class PreferencesUpdate(Schema):
@@ -63,7 +62,7 @@ class PreferencesUpdate(Schema):
     voice: VoiceSettings | None = None
     quick_phrases: QuickPhrases | None = None
     attention: AttentionSettings | None = None
-    vocabulary: Vocabulary | None = None
+    vocabulary: Terms | None = None
 
 
 class Language(Schema):

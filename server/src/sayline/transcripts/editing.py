@@ -3,6 +3,8 @@
 import uuid
 from collections import Counter
 from collections.abc import Sequence
+from operator import attrgetter
+from typing import Any
 
 from sqlalchemy import ARRAY, Uuid, any_, delete, insert, literal, select, update
 from sqlalchemy.orm import Session
@@ -23,6 +25,7 @@ from sayline.transcripts.segments import load_segment
 from sayline.transcripts.service import load_transcript
 
 STORED_FIELD_NAMES = (*schemas.SegmentInput.model_fields, "tie_index")
+get_input_fields = attrgetter(*schemas.SegmentInput.model_fields)
 
 
 class RevisionConflictError(ConflictError):
@@ -98,10 +101,10 @@ def replace_segments(
 ) -> None:
     """Write only the rows that differ, because each write also updates the search index."""
     tie_counts = Counter[tuple[int, int]]()
-    new_rows = set()
+    new_rows = set[tuple[Any, ...]]()
     for segment in segments:
         times = (segment.start_ms, segment.end_ms)
-        new_rows.add((*vars(segment).values(), tie_counts[times]))
+        new_rows.add((*get_input_fields(segment), tie_counts[times]))
         tie_counts[times] += 1
 
     in_transcript = Segment.transcript_id == transcript_id

@@ -2,10 +2,10 @@
 
 import uuid
 from collections.abc import Sequence
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import Field
-from sqlalchemy import exists, select, true
+from sqlalchemy import ColumnElement, exists, select, true
 from sqlalchemy.orm import Session
 
 from sayline.schemas import Schema, Text
@@ -20,7 +20,7 @@ PENDING_STATUSES = (
     TranscriptStatus.QUEUED,
     TranscriptStatus.PROCESSING,
 )
-SORT_ORDERS = {
+SORT_ORDERS: dict[schemas.TranscriptSort, Sequence[ColumnElement[Any]]] = {
     schemas.TranscriptSort.DATE: (Transcript.created_at.desc(), Transcript.id.desc()),
     schemas.TranscriptSort.TITLE: (Transcript.folded_title.asc(), Transcript.id.asc()),
 }
