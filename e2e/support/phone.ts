@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 import { API_URL, PREVIEW_URL } from "./environment";
 import type { TestUser } from "./users";
@@ -26,4 +26,13 @@ export async function signInOnPhone(page: Page, user: TestUser, apiUrl = API_URL
 
 export async function openTab(page: Page, name: "Home" | "Library" | "Settings"): Promise<void> {
   await page.getByRole("tab", { name }).click();
+}
+
+export async function swipeLeft(page: Page, target: Locator): Promise<void> {
+  const box = (await target.boundingBox())!;
+  const y = box.y + box.height / 2;
+  await page.mouse.move(box.x + box.width - 10, y);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 40, y, { steps: 10 });
+  await page.mouse.up();
 }

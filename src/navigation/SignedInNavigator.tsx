@@ -35,6 +35,8 @@ export function SignedInNavigator({ account }: { account: Account }): ReactEleme
                   name="Transcript"
                   component={TranscriptScreen}
                   getId={({ params }) => params.transcriptId}
+                  // The iOS full-screen back gesture would capture drags on the waveform.
+                  options={{ fullScreenGestureEnabled: false }}
                 />
                 <Stack.Screen name="WordList" component={WordListScreen} />
                 <Stack.Screen name="About" component={AboutScreen} />
