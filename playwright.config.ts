@@ -18,7 +18,7 @@ const chromiumPath =
 
 const buildWeb = `npm run build --workspace web -- --outDir "${WEB_DIRECTORY}" --emptyOutDir --logLevel warn`;
 const startApi = `cd server && exec pdm run python -m dev.test_server --port ${API_PORT} --mail-directory "${MAIL_DIRECTORY}"`;
-const buildPreview = `npx expo export dev --platform web --no-minify --output-dir "${PREVIEW_DIRECTORY}"`;
+const buildPreview = `npx expo export --platform web --no-minify --output-dir "${PREVIEW_DIRECTORY}" dev`;
 const servePreview = `npx vite preview --outDir "${PREVIEW_DIRECTORY}" --host 127.0.0.1 --port ${PREVIEW_PORT} --strictPort`;
 
 const hasWeb = CLIENTS.includes("web");
@@ -26,7 +26,7 @@ const hasWeb = CLIENTS.includes("web");
 const apiServer = {
   command: hasWeb ? `${buildWeb} && ${startApi}` : startApi,
   url: `${API_URL}/ready`,
-  env: { CORS_ORIGINS: PREVIEW_URL, ...(hasWeb && { WEB_DIRECTORY }) },
+  env: { LOG_LEVEL: "WARNING", CORS_ORIGINS: PREVIEW_URL, ...(hasWeb && { WEB_DIRECTORY }) },
   timeout: STARTUP_TIMEOUT_MS,
   gracefulShutdown: { signal: "SIGTERM", timeout: 30_000 },
 } as const;

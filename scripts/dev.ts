@@ -41,7 +41,7 @@ function startProcesses(isPreview: boolean): void {
 
   // `raw` gives Expo the terminal, for its QR code and keyboard commands.
   const expoCommand = isPreview
-    ? { command: `expo start dev --web --localhost --port ${PREVIEW_PORT}`, raw: true }
+    ? { command: `expo start --web --localhost --port ${PREVIEW_PORT} dev`, raw: true }
     : { command: "expo start", env: { EXPO_PUBLIC_API_URL: apiUrl }, raw: true };
 
   const { result } = concurrently(
