@@ -1,17 +1,17 @@
 import { type ApiClient, getData, hasErrorCode } from "../api";
-import type { TranscriptSummary } from "../library";
+import type { Transcript, TranscriptSummary } from "../library";
 
 const PENDING_PAGE_SIZE = 100;
 
 /** Follows transcripts from uploading, queued or processing to ready or failed. */
 export class JobTracker {
   private readonly watchedIds = new Set<string>();
-  private readonly listeners = new Set<(transcript: TranscriptSummary) => void>();
+  private readonly listeners = new Set<(transcript: Transcript) => void>();
 
   constructor(private readonly api: ApiClient) {}
 
   /** Calls `listener` once for each job that finishes. Returns a function that unsubscribes it. */
-  subscribe(listener: (transcript: TranscriptSummary) => void): () => void {
+  subscribe(listener: (transcript: Transcript) => void): () => void {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   }

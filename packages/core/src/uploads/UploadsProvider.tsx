@@ -8,7 +8,7 @@ import { JobTracker } from "./JobTracker";
 import { createJobResult, type JobResult } from "./status";
 import { UploadManager } from "./UploadManager";
 
-export const POLL_INTERVAL_MS = 3000;
+const POLL_INTERVAL_MS = 3000;
 
 const PENDING_QUERY_KEY = ["transcripts", "pending"];
 

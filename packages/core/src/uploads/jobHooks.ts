@@ -4,8 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { useAccount } from "../account";
 import { describeError } from "../api";
-import { refreshLibrary, transcriptKeys, useDeleteTranscripts } from "../library";
-import { loadTranscript } from "../library/transcriptQueries";
+import { loadTranscript, refreshLibrary, transcriptKeys, useDeleteTranscripts } from "../library";
 import { describeJob, describeUpload, type JobDescription } from "./status";
 import type { LocalUpload } from "./UploadManager";
 import { useUploads } from "./UploadsProvider";

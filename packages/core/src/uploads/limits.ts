@@ -4,13 +4,13 @@ import type { PickedFile } from "./files";
 
 export const ALLOWED_EXTENSIONS = "mp3 m4a wav aac ogg flac mp4 mov webm".split(" ");
 
-const MAX_SIZE_BYTES = 2_000_000_000;
+const MAX_SIZE_BYTES = 2 * 1024 ** 3;
 const MAX_DURATION_MS = 4 * 60 * 60 * 1000;
 const MAX_SPEAKER_COUNT = 10;
 
 const ALLOWED_TYPES_TEXT = `${ALLOWED_EXTENSIONS.slice(0, -1).join(", ")} or ${ALLOWED_EXTENSIONS.at(-1)}`;
 
-export const FILE_LIMITS_TEXT = `${ALLOWED_TYPES_TEXT}, up to ${formatBytes(MAX_SIZE_BYTES)} and 4 hours`;
+export const FILE_LIMITS_TEXT = `${ALLOWED_TYPES_TEXT}, up to 2 GB and 4 hours`;
 
 /** A null value lets the server count the speakers. */
 export const SPEAKER_COUNT_OPTIONS: { value: number | null; label: string }[] = [
@@ -48,7 +48,7 @@ export function findRefusal(file: FileDetails, storage?: Storage): Refusal | nul
   if (sizeBytes > MAX_SIZE_BYTES) {
     return {
       title: "This file is too large",
-      message: `It is ${formatBytes(sizeBytes - MAX_SIZE_BYTES)} over the limit of ${formatBytes(MAX_SIZE_BYTES)}. Split it, or choose a smaller file.`,
+      message: `It is ${formatBytes(sizeBytes)}, and the limit is 2 GB. Split it, or choose a smaller file.`,
     };
   }
   if (durationMs !== null && durationMs > MAX_DURATION_MS) {

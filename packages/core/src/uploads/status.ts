@@ -1,6 +1,6 @@
 import { describeError, NetworkError } from "../api";
 import { formatBytes, formatCount } from "../format";
-import { describeStatus, type TranscriptSummary } from "../library";
+import { describeStatus, type Transcript } from "../library";
 import { FileReadError } from "./transfer";
 import type { LocalUpload } from "./UploadManager";
 
@@ -50,7 +50,7 @@ export function describeUpload(upload: LocalUpload): JobDescription {
   };
 }
 
-function describeStage(transcript: TranscriptSummary): string {
+function describeStage(transcript: Transcript): string {
   const { status, errorMessage, remainingRetryCount, speakerCount } = transcript;
   switch (status) {
     case "uploading":
@@ -74,10 +74,10 @@ function describeStage(transcript: TranscriptSummary): string {
 }
 
 /** Returns null for a live session that is still recording, which has no job. */
-export function describeJob(transcript: TranscriptSummary): JobDescription | null {
+export function describeJob(transcript: Transcript): JobDescription | null {
   const { status, title, remainingRetryCount } = transcript;
   if (status === "recording") return null;
-  const { label, progressFraction } = describeStatus(transcript);
+  const { label, progressFraction } = describeStatus({ ...transcript, match: null });
   return {
     stage: status,
     title,
