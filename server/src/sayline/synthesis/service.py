@@ -1,10 +1,7 @@
-import io
-import wave
-
 import structlog
 
 from sayline.errors import InvalidRequestError, ServiceUnavailableError
-from sayline.speech.audio import PCM_SAMPLE_BYTES, SAMPLE_RATE, Samples, encode_pcm
+from sayline.speech.audio import encode_wav
 from sayline.speech.synthesizer import SynthesisError, Synthesizer, UnspeakableTextError, Voice
 from sayline.synthesis.schemas import SpeechRequest
 
@@ -26,7 +23,7 @@ def list_language_voices(synthesizer: Synthesizer, language: str) -> list[Voice]
 def synthesize_wav(synthesizer: Synthesizer, request: SpeechRequest) -> bytes:
     voice = _select_voice(synthesizer, request)
     try:
-        return _encode_wav(synthesizer.synthesize_speech(request.text, voice, request.speed))
+        return encode_wav(synthesizer.synthesize_speech(request.text, voice, request.speed))
     except UnspeakableTextError as error:
         raise UnspeakableRequestError(str(error)) from error
     except SynthesisError as error:
@@ -40,13 +37,3 @@ def _select_voice(synthesizer: Synthesizer, request: SpeechRequest) -> Voice:
     if not voices:
         raise UnspeakableRequestError(f"No voice exists for language {request.language!r}.")
     return voices[0]
-
-
-def _encode_wav(samples: Samples) -> bytes:
-    buffer = io.BytesIO()
-    with wave.open(buffer, "wb") as file:
-        file.setnchannels(1)
-        file.setsampwidth(PCM_SAMPLE_BYTES)
-        file.setframerate(SAMPLE_RATE)
-        file.writeframes(encode_pcm(samples))
-    return buffer.getvalue()

@@ -34,10 +34,13 @@ class LibraryRecognizer:
     def recognize_clips(
         self, clips: Sequence[Samples], vocabulary: Sequence[str] = ()
     ) -> Sequence[Recognition]:
-        texts = (self._recognize_clip(clip) for clip in clips)
+        texts = (self._decode_text(clip) for clip in clips)
         return [Recognition(apply_phonetic_match(text, vocabulary)) for text in texts]
 
-    def _recognize_clip(self, clip: Samples) -> str:
+    def recognize_clip(self, clip: Samples, vocabulary: Sequence[str] = ()) -> Recognition:
+        return Recognition(apply_phonetic_match(self._decode_text(clip), vocabulary))
+
+    def _decode_text(self, clip: Samples) -> str:
         if len(clip) < MIN_CLIP_SAMPLES:
             return ""
         samples = np.pad(clip, (0, -len(clip) % LIBRARY_FRAME_SAMPLES)).tolist()
