@@ -11,4 +11,10 @@ export {
 } from "./react/hooks";
 export { LiveProvider } from "./react/LiveProvider";
 export type * from "./state";
-export { describePause, LIVE_TEXT, MAX_SPEAKER_LABEL_LENGTH, MAX_TITLE_LENGTH } from "./text";
+export {
+  describePause,
+  describeUnsentSessions,
+  LIVE_TEXT,
+  MAX_SPEAKER_LABEL_LENGTH,
+  MAX_TITLE_LENGTH,
+} from "./text";

@@ -45,3 +45,7 @@ export function cleanText(text: string, maxLength: number): string {
     character !== "\0" && !/^[\ud800-\udfff]$/.test(character);
   return [...text.trim()].filter(isStorable).slice(0, maxLength).join("").trim();
 }
+
+export function describeUnsentSessions(sessionCount: number): string {
+  return `${formatCount(sessionCount, "transcript")} saved on this device will be finished once the server can be reached.`;
+}

@@ -56,8 +56,9 @@ export class AudioTimeline {
   private appendSamples(samples: Float32Array): void {
     const sampleCount = Math.min(samples.length, MAX_SESSION_SAMPLES - this.endSample);
     for (let index = 0; index < sampleCount; index++) {
-      const sample = Math.max(-1, Math.min(1, samples[index]!));
-      this.pcm[this.filledCount++] = Math.round(sample * INT16_MAX);
+      const sample = samples[index]!;
+      const clippedSample = sample > 1 ? 1 : sample < -1 ? -1 : sample;
+      this.pcm[this.filledCount++] = clippedSample * INT16_MAX;
       if (this.filledCount === FRAME_SAMPLES) this.flush();
     }
   }

@@ -1,0 +1,4 @@
+.window {
+  display: flex;
+  height: 100dvh;
+}
