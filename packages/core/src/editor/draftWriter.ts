@@ -31,10 +31,8 @@ export function startDraftWriter(store: EditorStore, storage: KeyValueStore): ()
       state.document === previous.document &&
       state.savedDocument === previous.savedDocument &&
       state.unconfirmedSaveId === previous.unconfirmedSaveId;
-    if (isUnedited || isUnchanged) return;
-    timer ??= setTimeout(flushDraft, DRAFT_WRITE_DELAY_MS);
-    const isKeystroke = state.typingSegmentId !== null && state.saveStatus === previous.saveStatus;
-    if (!isKeystroke || state.unsavedChangeCount === 0) void flushDraft();
+    if (!isUnedited && !isUnchanged) timer ??= setTimeout(flushDraft, DRAFT_WRITE_DELAY_MS);
+    if (state.typingSegmentId === null) void flushDraft();
   });
 
   return flushDraft;

@@ -2,7 +2,7 @@ import { findFirstChangedSegment } from "./changes";
 import type { EditorDocument } from "./document";
 import * as edits from "./edits";
 import { type Match, replaceMatches } from "./search";
-import { type EditorStore, updateState } from "./state";
+import { canMergeWithNext, type EditorStore, updateState } from "./state";
 
 const MAX_UNDO_STEPS = 200;
 
@@ -59,6 +59,7 @@ export function createEditActions(store: EditorStore, createId: () => string) {
     mergeSpeakers: (sourceKey: string, targetKey: string) =>
       applyEdit((current) => edits.mergeSpeakers(current, sourceKey, targetKey)),
     mergeWithNext: (segmentId: string) =>
+      canMergeWithNext(store.getState(), segmentId) &&
       applyEdit((current) => edits.mergeWithNext(current, segmentId)),
     /** Returns the ID of the second part, or null if the segment cannot be split there. */
     splitSegment(segmentId: string, cursorIndex: number): string | null {

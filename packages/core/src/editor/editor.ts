@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { Transcript } from "../library";
 import type { KeyValueStore } from "../platform";
-import type { Draft } from "./drafts";
+import { type Draft, removeDraft } from "./drafts";
 import { startDraftWriter } from "./draftWriter";
 import { createEditActions } from "./editActions";
 import { createSaveActions, type SaveDependencies } from "./saveActions";
@@ -21,6 +21,10 @@ export function createTranscriptEditor(
   dependencies: EditorDependencies,
 ) {
   const store = createEditorStore(transcript, draft);
+  // The draft equals the transcript if the app closed before the response to its save arrived.
+  if (draft && store.getState().unsavedChangeCount === 0) {
+    void removeDraft(dependencies.storage, transcript.id);
+  }
   return {
     store,
     /** What the find bar is looking for, so that each row can highlight its own matches. */

@@ -24,3 +24,13 @@ export function createRows(
   }
   return [...rows, ...gaps];
 }
+
+export function hasGapBetween(
+  segment: EditorSegment,
+  nextSegment: EditorSegment,
+  uncoveredRanges: Transcript["uncoveredRanges"],
+): boolean {
+  return createRows([segment, nextSegment], uncoveredRanges).some(
+    (row, index, rows) => row.id === segment.id && rows[index + 1]?.kind === "gap",
+  );
+}

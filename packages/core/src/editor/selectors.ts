@@ -4,9 +4,8 @@ import { useShallow } from "zustand/react/shallow";
 
 import { type EditorSegment, type EditorSpeaker, getSpeakerIndex } from "./document";
 import type { TranscriptEditor } from "./editor";
-import { canMergeSegments } from "./edits";
 import { splitTextAtMatches, type TextPart } from "./search";
-import { type EditorState, getSegment } from "./state";
+import { canMergeWithNext, type EditorState, getSegment } from "./state";
 
 export type SegmentView = {
   segment: EditorSegment;
@@ -38,7 +37,7 @@ export function useSegment(editor: TranscriptEditor, segmentId: string): Segment
       segment,
       speakerLabel: speaker?.label ?? segment.speakerKey,
       speakerIndex: getSpeakerIndex(segment.speakerKey),
-      canMergeWithNext: canMergeSegments(segment, getSegment(state, segmentId, 1)),
+      canMergeWithNext: canMergeWithNext(state, segmentId),
     };
   });
   return useStore(editor.store, selectSegment);

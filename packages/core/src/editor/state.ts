@@ -4,7 +4,8 @@ import type { Transcript } from "../library";
 import { countChanges } from "./changes";
 import { createDocument, type EditorDocument } from "./document";
 import type { Draft } from "./drafts";
-import { createRows, type EditorRow } from "./rows";
+import { canMergeSegments } from "./edits";
+import { createRows, type EditorRow, hasGapBetween } from "./rows";
 
 type SourceState = {
   /** The newest copy from the server. It can be newer than `baseRevision`. */
@@ -103,4 +104,12 @@ export function createEditorStore(transcript: Transcript, draft: Draft | null): 
 export function getSegment(state: EditorState, segmentId: string, indexOffset = 0) {
   const index = state.segmentIndexes.get(segmentId);
   return index === undefined ? undefined : state.document.segments[index + indexOffset];
+}
+
+/** A merge across a gap would cover the time in which a late backfill inserts its words. */
+export function canMergeWithNext(state: EditorState, segmentId: string): boolean {
+  const segment = getSegment(state, segmentId);
+  const nextSegment = getSegment(state, segmentId, 1);
+  if (!segment || !nextSegment || !canMergeSegments(segment, nextSegment)) return false;
+  return !hasGapBetween(segment, nextSegment, state.transcript.uncoveredRanges);
 }

@@ -6,3 +6,4 @@ export {
   createMemoryStore,
   createTestPlatform,
 } from "./platform";
+export { createTestSegments, createTestTranscript } from "./transcripts";
