@@ -19,10 +19,10 @@ async function createLibrary(user) {
     ["Pharmacy", "conversation", 252_000],
     ["Team planning", "live", 1_930_000],
   ];
-  for (const [title, source, lineDurationMs] of transcripts) {
+  for (const [title, source, durationMs] of transcripts) {
     const line =
       source === "live" ? "Good morning." : "We will check again in about six weeks, then decide.";
-    await createTranscript(user, { title, source, lineDurationMs, lines: [line] });
+    await createTranscript(user, { title, source, durationMs, lines: [line] });
   }
 }
 

@@ -19,12 +19,16 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
 /** Doubles the text now on the page, as the phone's text size setting does. Icons do not scale. */
 export async function doubleTextSize(page: Page): Promise<void> {
   await page.evaluate(() => {
-    const elements = document.querySelectorAll<HTMLElement>(
-      "[dir=auto]:not([data-scaled]), input:not([data-scaled]), textarea:not([data-scaled])",
-    );
-    for (const element of elements) {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      if (fontFamily.includes("FontAwesome") || element.closest("[role=tab]")) continue;
+    const textStyles = [
+      ...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea"),
+    ]
+      .filter((element) => !element.closest("[role=tab], [data-scaled]"))
+      .map((element) => {
+        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontFamily, fontSize, lineHeight };
+      });
+    for (const { element, fontFamily, fontSize, lineHeight } of textStyles) {
+      if (fontFamily.includes("FontAwesome")) continue;
       element.dataset.scaled = "";
       element.style.fontSize = `calc(${fontSize} * 2)`;
       if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * 2)`;

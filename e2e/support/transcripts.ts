@@ -4,23 +4,36 @@ import { getData, type Schemas } from "@sayline/core/api";
 
 import type { TestUser } from "./users";
 
+const SAMPLES_PER_MS = 16;
+
 type TranscriptOptions = {
   title: string;
   source?: "live" | "conversation";
   /** Each line is spoken text, or a speaker key and its text. Key "ME" makes a typed line. */
   lines?: (string | [speakerKey: string, text: string])[];
   lineDurationMs?: number;
+  /** The length of the session. No audio is sent, so the transcript shows it as a gap. */
+  durationMs?: number;
 };
 
 /** Creates a finished transcript with the given text and no media, through the public API. */
 export async function createTranscript(
   { api }: TestUser,
-  { title, source = "live", lines = ["Good morning."], lineDurationMs = 4000 }: TranscriptOptions,
+  {
+    title,
+    source = "live",
+    lines = ["Good morning."],
+    lineDurationMs = 4000,
+    durationMs = 0,
+  }: TranscriptOptions,
 ): Promise<Schemas["Transcript"]> {
   const id = randomUUID();
   const params = { path: { id } };
   await api.http.POST("/transcripts", { body: { id, source, language: "en" } });
-  await api.http.POST("/transcripts/{id}/finish", { params, body: { title } });
+  await api.http.POST("/transcripts/{id}/finish", {
+    params,
+    body: { title, endSample: durationMs * SAMPLES_PER_MS },
+  });
   const { revision } = await getData(api.http.GET("/transcripts/{id}", { params }));
 
   const segments = lines.map((line, index): Schemas["SegmentInput"] => {

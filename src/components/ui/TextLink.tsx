@@ -9,7 +9,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 type Props = Omit<TouchableProps, "children"> & { label: string };
 
-/** A text action that aligns with the screen's margin, such as "See all". */
+/** A text action that aligns with the screen's right margin, such as "See all". */
 export function TextLink({ label, style, ...props }: Props): ReactElement {
   return (
     <Touchable style={[styles.link, style]} {...props}>
@@ -21,5 +21,10 @@ export function TextLink({ label, style, ...props }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, justifyContent: "center" },
+  link: {
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+    alignItems: "flex-end",
+    justifyContent: "center",
+  },
 });
