@@ -3,7 +3,6 @@
 import asyncio
 import email
 import email.policy
-import socket
 import time
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -13,7 +12,7 @@ from pathlib import Path
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
-LOOPBACK_ADDRESS = "127.0.0.1"
+from dev.processes import LOOPBACK_ADDRESS, find_free_port
 
 
 @dataclass
@@ -33,11 +32,6 @@ class MailFileWriter:
         path = self.mail_directory / f"{time.time_ns()}.tmp"
         path.write_text(f"To: {message['To']}\nSubject: {message['Subject']}\n\n{body}", "utf-8")
         path.rename(path.with_suffix(".txt"))
-
-
-def find_free_port() -> int:
-    with socket.create_server((LOOPBACK_ADDRESS, 0)) as server:
-        return int(server.getsockname()[1])
 
 
 @contextmanager

@@ -4,15 +4,16 @@ from sqlalchemy import func, select
 from sayline.accounts.password_reset import create_reset_code
 from sayline.models import metadata
 from tests.support.accounts import get_account_status, log_in
-from tests.support.transcripts import build_segments, upload_file
+from tests.support.transcripts import build_segments
+from tests.support.uploads import upload_file
 
 
 @pytest.fixture
 def populated_account(client, account, insert_transcript, session_factory, settings):
     """`account` with rows in every table, an uploaded file, and a deleted transcript."""
     insert_transcript(build_segments("Hello", "there", speaker_keys="AB"))
-    upload_file(client)
-    client.delete(f"/transcripts/{upload_file(client)['id']}")
+    upload_file(client, b"media")
+    client.delete(upload_file(client, b"media").path)
     client.patch("/preferences", json={"vocabulary": ["Sayline"]})
     create_reset_code(session_factory, settings, account.email)
     return account
@@ -54,9 +55,9 @@ def test_deleted_account_is_signed_out_and_cannot_sign_in(client, account):
 
 
 def test_deletion_keeps_other_users_data(client, create_account, settings):
-    transcript = upload_file(client)
+    upload = upload_file(client, b"media")
 
     client.delete("/account", headers=create_account().headers)
 
-    assert client.get(f"/transcripts/{transcript['id']}").status_code == 200
+    assert client.get(upload.path).status_code == 200
     assert len(list(settings.media_directory.rglob("original"))) == 1

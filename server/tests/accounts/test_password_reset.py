@@ -3,7 +3,8 @@ import re
 import pytest
 from sqlalchemy import update
 
-from dev.mail_server import LOOPBACK_ADDRESS, find_free_port, run_mail_server
+from dev.mail_server import run_mail_server
+from dev.processes import LOOPBACK_ADDRESS, find_free_port
 from sayline.accounts.models import PasswordReset
 from sayline.accounts.password_reset import MAX_FAILED_ATTEMPT_COUNT
 from sayline.database import get_current_time

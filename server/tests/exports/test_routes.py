@@ -121,6 +121,12 @@ def test_gap_is_marked_with_its_times(client, insert_transcript, export_format):
     assert "[No captions from 01:10 to 1:01:40]" in text
 
 
+def test_gap_shorter_than_a_word_is_not_marked(client, insert_transcript):
+    transcript_id = insert_transcript(covered_ranges=[Range(0, 16_000)], end_sample=16_160)
+
+    assert export_transcript(client, transcript_id, "txt").text == "Team meeting\n"
+
+
 def test_text_export_has_the_title_times_and_labels(client, insert_transcript):
     transcript_id = insert_transcript(build_segments("Hello.", " ", "Hi <b>", speaker_keys="AAB"))
 

@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy.dialects.postgresql import Range
 
 from sayline.transcripts.models import Transcript
-from tests.support.transcripts import build_segments, build_typed_line, upload_file
+from tests.support.transcripts import build_segments, build_typed_line
+from tests.support.uploads import declare_file
 
 
 def create_live_transcript(client, **fields):
@@ -118,4 +119,4 @@ def test_deletion_frees_quota_immediately(client, insert_transcript):
 
 
 def test_file_transcript_is_titled_after_its_file(client):
-    assert upload_file(client)["title"] == "call"
+    assert declare_file(client, "Call 1.2.mp3", 10).json()["title"] == "Call 1.2"

@@ -3,7 +3,8 @@ from hypothesis import assume, given, settings, strategies
 
 from sayline.transcripts.folding import find_folded_span, fold_text
 from sayline.transcripts.models import TranscriptStatus
-from tests.support.transcripts import build_save, build_segments, upload_file
+from tests.support.transcripts import build_save, build_segments
+from tests.support.uploads import upload_file
 
 
 def list_items(client, **params):

@@ -5,6 +5,9 @@ from dataclasses import dataclass
 from sayline.speech.audio import SAMPLES_PER_MS
 from sayline.transcripts.schemas import SampleRange, Transcript
 
+# A shorter gap cannot hold a word.
+MIN_GAP_MS = 200
+
 
 @dataclass(frozen=True)
 class Passage:
@@ -22,7 +25,11 @@ def list_passages(transcript: Transcript) -> list[Passage]:
         for segment in transcript.segments
         if (text := normalize_text(segment.text))
     ]
-    passages += map(create_gap_marker, transcript.uncovered_ranges)
+    passages += (
+        create_gap_marker(gap)
+        for gap in transcript.uncovered_ranges
+        if gap.end_sample - gap.start_sample >= MIN_GAP_MS * SAMPLES_PER_MS
+    )
     return sorted(passages, key=lambda passage: passage.start_ms)
 
 
