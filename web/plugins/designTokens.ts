@@ -1,18 +1,12 @@
-import type { Plugin } from "vite";
+import type * as DesignModule from "@sayline/core/design";
+import { runnerImport, type Plugin } from "vite";
 
-// A relative import, because Vite leaves package imports of its config for Node to load.
-import {
-  fontSizes,
-  MIN_TOUCH_TARGET,
-  palettes,
-  radii,
-  type SectionName,
-} from "../../packages/core/src/design/tokens";
+type Design = typeof DesignModule;
 
 const MODULE_ID = "virtual:design-tokens.css";
 const RESOLVED_MODULE_ID = `\0${MODULE_ID}`;
 const ROOT_FONT_SIZE_PX = 16;
-const SECTION_NAMES: SectionName[] = ["live", "conversation", "file"];
+const SECTION_NAMES: DesignModule.SectionName[] = ["live", "conversation", "file"];
 
 const toKebabCase = (name: string) => name.replace(/[A-Z]/g, "-$&").toLowerCase();
 
@@ -33,12 +27,12 @@ function mapValues(tokens: object, format: (value: number, key: string) => strin
 }
 
 /** Points `--section-*` at one colour family, for the elements under `data-section`. */
-function formatSectionRule(name: SectionName): string {
-  const section = mapValues(palettes.light[name], (_, key) => `var(--${name}-${toKebabCase(key)})`);
+function formatSectionRule(name: string, colors: DesignModule.SectionColors): string {
+  const section = mapValues(colors, (_, key) => `var(--${name}-${toKebabCase(key)})`);
   return `[data-section="${name}"] { ${formatVariables({ section })} }`;
 }
 
-function formatStylesheet(): string {
+function formatStylesheet({ fontSizes, MIN_TOUCH_TARGET, palettes, radii }: Design): string {
   const sizes = {
     radius: mapValues(radii, (value) => `${value}px`),
     font: mapValues(fontSizes, (value) => `${value / ROOT_FONT_SIZE_PX}rem`),
@@ -47,7 +41,7 @@ function formatStylesheet(): string {
   return [
     `:root { ${formatVariables(sizes)} ${formatVariables(palettes.light)} }`,
     `@media (prefers-color-scheme: dark) { :root { ${formatVariables(palettes.dark)} } }`,
-    ...SECTION_NAMES.map(formatSectionRule),
+    ...SECTION_NAMES.map((name) => formatSectionRule(name, palettes.light[name])),
   ].join("\n");
 }
 
@@ -56,6 +50,14 @@ export function createDesignTokensPlugin(): Plugin {
   return {
     name: "design-tokens",
     resolveId: (id) => (id === MODULE_ID ? RESOLVED_MODULE_ID : null),
-    load: (id) => (id === RESOLVED_MODULE_ID ? formatStylesheet() : null),
+    async load(id) {
+      if (id !== RESOLVED_MODULE_ID) return null;
+      // Core is TypeScript source, which Node cannot import by itself.
+      const { module, dependencies } = await runnerImport<Design>("@sayline/core/design", {
+        environments: { inline: { resolve: { noExternal: ["@sayline/core"] } } },
+      });
+      dependencies.forEach((path) => this.addWatchFile(path));
+      return formatStylesheet(module);
+    },
   };
 }

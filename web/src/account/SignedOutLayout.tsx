@@ -19,7 +19,11 @@ export function SignedOutLayout() {
         <Brand />
         <div className={styles.pitch}>
           <SoundWave className={styles.wave} />
-          <p className={styles.headline}>Read what is said, as it is said.</p>
+          <p className={styles.headline}>
+            Read what is said,
+            <br />
+            as it is said.
+          </p>
           <p className={styles.summary}>
             Captions for rooms, calls and recordings, made for deaf and hard of hearing people.
           </p>

@@ -43,19 +43,29 @@
     gap: 24px;
   }
 
-  /* The padding keeps card shadows inside the scroll area. */
-  .sidebar {
+  /* The padding keeps card shadows inside the scroll areas. */
+  .sidebar,
+  .panels {
     position: relative;
-    display: flex;
-    flex: none;
-    width: clamp(340px, 35%, 560px);
     margin: -4px;
     padding: 4px;
     overflow-y: auto;
     scrollbar-width: thin;
   }
 
-  .sidebar > * {
+  .sidebar {
+    display: flex;
+    flex: none;
+    width: clamp(340px, 35%, 560px);
+  }
+
+  /* The panels scroll under the player, unless it leaves them too little height. */
+  .sidebar > .panels {
+    flex: 1 0 160px;
+  }
+
+  .sidebar > *,
+  .panels > * {
     flex: none;
   }
 

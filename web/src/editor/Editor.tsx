@@ -12,6 +12,7 @@ import { SavePrompts } from "./SavePrompts";
 import { SegmentsPanel } from "./SegmentsPanel";
 import { ShortcutsPanel } from "./ShortcutsPanel";
 import { SpeakersPanel } from "./SpeakersPanel";
+import { useLinkedSegment } from "./useLinkedSegment";
 import { WorkspaceContext, type SegmentListHandle } from "./workspace";
 
 export function Editor({ editor, isOffline }: { editor: TranscriptEditor; isOffline: boolean }) {
@@ -19,6 +20,7 @@ export function Editor({ editor, isOffline }: { editor: TranscriptEditor; isOffl
   const playback = usePlayback(editor, createElementPlayer);
   const listRef = useRef<SegmentListHandle>(null);
   const workspace = useMemo(() => ({ editor, playback, listRef }), [editor, playback]);
+  useLinkedSegment(workspace);
 
   return (
     <WorkspaceContext value={workspace}>

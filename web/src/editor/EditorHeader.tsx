@@ -1,6 +1,9 @@
-import { describeUnsavedChanges, titleSchema, useEditorState } from "@sayline/core/editor";
-import { formatCount, formatDate, formatTime } from "@sayline/core/format";
-import { SOURCE_LABELS } from "@sayline/core/library";
+import {
+  describeTranscript,
+  describeUnsavedChanges,
+  titleSchema,
+  useEditorState,
+} from "@sayline/core/editor";
 import { useState } from "react";
 import { FaDownload, FaPen } from "react-icons/fa";
 
@@ -27,13 +30,6 @@ export function EditorHeader() {
   usePageTitle(title);
   useShortcuts({ save: editor.save });
 
-  const details = [
-    SOURCE_LABELS[transcript.source],
-    formatDate(transcript.createdAt),
-    formatTime(transcript.durationMs),
-    formatCount(speakerCount, "speaker"),
-  ];
-
   return (
     <div className={styles.header}>
       <div className={styles.heading}>
@@ -47,7 +43,7 @@ export function EditorHeader() {
             />
           )}
         </div>
-        <p className={styles.detail}>{details.join(" · ")}</p>
+        <p className={styles.detail}>{describeTranscript({ ...transcript, speakerCount })}</p>
       </div>
       {isEditable && (
         <div className={styles.actions}>

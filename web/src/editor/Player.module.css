@@ -74,12 +74,15 @@
 }
 
 .speed,
-.loading {
+.mute {
   display: grid;
   place-items: center;
   width: 52px;
   height: 44px;
   border-radius: var(--radius-control);
+}
+
+.speed {
   font-size: 1rem;
   font-weight: 700;
 }

@@ -1,12 +1,12 @@
 import { formatTime } from "@sayline/core/format";
 import { PLAYBACK_SPEEDS, SKIP_MS, usePlaybackState } from "@sayline/core/playback";
-import { FaPause, FaPlay, FaRedoAlt, FaUndoAlt } from "react-icons/fa";
+import { useEffect, useState } from "react";
+import { FaPause, FaPlay, FaRedoAlt, FaUndoAlt, FaVolumeMute, FaVolumeUp } from "react-icons/fa";
 
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Menu } from "../ui/Menu";
-import { Spinner } from "../ui/Spinner";
 import styles from "./Player.module.css";
 import { Scrubber } from "./Scrubber";
 import { describeShortcut } from "./shortcuts";
@@ -18,7 +18,6 @@ export function Player() {
   const { playback } = useWorkspace();
   const isVideo = usePlaybackState(playback, (state) => state.source?.kind === "video");
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
-  const isLoading = usePlaybackState(playback, (state) => state.isLoading);
   const hasFailed = usePlaybackState(playback, (state) => state.hasFailed);
   const speed = usePlaybackState(playback, (state) => state.speed);
   const skipBack = () => playback.skipBy(-SKIP_MS);
@@ -84,20 +83,37 @@ export function Player() {
             title={describeShortcut("skipForward")}
             onClick={skipForward}
           />
-          <span className={styles.loading}>{isLoading && <Spinner />}</span>
+          <MuteButton />
         </div>
       </div>
     </section>
   );
 }
 
+/** Shows whether sound is playing aloud, which the user may not be able to hear. */
+function MuteButton() {
+  const player = usePlaybackState(useWorkspace().playback, (state) => state.player);
+  const [isMuted, setIsMuted] = useState(false);
+  useEffect(() => player?.setMuted(isMuted), [player, isMuted]);
+  return (
+    <IconButton
+      icon={isMuted ? FaVolumeMute : FaVolumeUp}
+      label={isMuted ? "Turn sound on" : "Turn sound off"}
+      className={styles.mute}
+      onClick={() => setIsMuted(!isMuted)}
+    />
+  );
+}
+
 function Times() {
   const { playback } = useWorkspace();
+  const isLoading = usePlaybackState(playback, (state) => state.isLoading && state.isPlaying);
   const position = usePlaybackState(playback, (state) => formatTime(state.positionMs));
   const duration = usePlaybackState(playback, (state) => formatTime(state.durationMs));
   return (
     <div className={styles.times} aria-hidden>
       <span>{position}</span>
+      {isLoading && <span>Loading…</span>}
       <span>{duration}</span>
     </div>
   );

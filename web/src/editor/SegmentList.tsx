@@ -12,7 +12,6 @@ import {
 } from "react";
 import { flushSync } from "react-dom";
 import { FaLocationArrow } from "react-icons/fa";
-import { useSearchParams } from "react-router";
 
 import { Button } from "../ui/Button";
 import styles from "./SegmentList.module.css";
@@ -26,7 +25,6 @@ export function SegmentList() {
   const rows = useEditorState(editor, (state) => state.rows);
   const currentId = usePlaybackState(playback, (state) => state.currentSegmentId);
   const isPlaying = usePlaybackState(playback, (state) => state.isPlaying);
-  const [searchParams] = useSearchParams();
   const scrollRef = useRef<HTMLDivElement>(null);
   const [isFollowing, setIsFollowing] = useState(true);
   // This row stays mounted outside the visible range, so it keeps its focus and cursor.
@@ -82,22 +80,6 @@ export function SegmentList() {
     if (isFollowing && currentId) scrollToCurrent(currentId);
   }, [isFollowing, currentId]);
 
-  // A search result links to its segment as `?t=<startMs>`.
-  const linkedTime = searchParams.get("t");
-  const openLinkedSegment = useEffectEvent((startMs: number) => {
-    const { segments } = editor.store.getState().document;
-    const segment = segments.find((candidate) => candidate.startMs >= startMs);
-    if (!segment) return;
-    playback.seekToSegment(segment.id);
-    scrollToSegment(segment.id, "center");
-  });
-  useEffect(() => {
-    if (linkedTime === null) return;
-    // The player opens in a parent's effect, which runs after this one.
-    const frame = requestAnimationFrame(() => openLinkedSegment(Number(linkedTime)));
-    return () => cancelAnimationFrame(frame);
-  }, [linkedTime]);
-
   const stopFollowing = () => setIsFollowing(false);
 
   return (
@@ -108,6 +90,9 @@ export function SegmentList() {
         onWheel={stopFollowing}
         onTouchMove={stopFollowing}
         onInput={stopFollowing}
+        onKeyDown={({ altKey, ctrlKey, metaKey }) =>
+          !(altKey || ctrlKey || metaKey) && stopFollowing()
+        }
         onPointerDown={(event) => event.target === event.currentTarget && stopFollowing()}
       >
         <ol

@@ -23,6 +23,7 @@ export const SegmentRow = memo(function SegmentRow({ segmentId, isCurrent }: Seg
   const isEditable = useEditorState(editor, (state) => state.isEditable);
   const { font } = useCaptionStyle();
   const fieldRef = useRef<HTMLTextAreaElement>(null);
+  const wasFocusedBeforeClick = useRef(false);
   if (!view) return null;
 
   const { segment, speakerLabel } = view;
@@ -35,10 +36,10 @@ export const SegmentRow = memo(function SegmentRow({ segmentId, isCurrent }: Seg
     listRef.current?.followPlayback();
   }
 
-  function handleMouseDown(event: MouseEvent) {
+  function handleClick(event: MouseEvent) {
     // A click that only moves the cursor within the text being edited must not rewind.
-    const isMovingCursor = event.target === document.activeElement;
-    if (!isMovingCursor && !(event.target as Element).closest("button, [popover]")) seekToStart();
+    const isControl = (event.target as Element).closest("button, [popover]") !== null;
+    if (!isControl && !wasFocusedBeforeClick.current) seekToStart();
   }
 
   function handleKeyDown(event: KeyboardEvent) {
@@ -52,7 +53,10 @@ export const SegmentRow = memo(function SegmentRow({ segmentId, isCurrent }: Seg
       className={styles.row}
       data-segment-id={segmentId}
       aria-current={isCurrent || undefined}
-      onMouseDown={handleMouseDown}
+      onMouseDown={() =>
+        (wasFocusedBeforeClick.current = document.activeElement === fieldRef.current)
+      }
+      onClick={handleClick}
     >
       <div className={styles.heading}>
         <SpeakerMenu view={view} isEditable={isEditable} />

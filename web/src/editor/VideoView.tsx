@@ -1,5 +1,5 @@
 import { useSegment } from "@sayline/core/editor";
-import { useCaptionSegmentId, usePlaybackState } from "@sayline/core/playback";
+import { getCaptionPage, useCaptionSegmentId, usePlaybackState } from "@sayline/core/playback";
 import { useCaptionStyle } from "@sayline/core/preferences";
 import { useEffect, useRef } from "react";
 import { FaExpand } from "react-icons/fa";
@@ -9,10 +9,16 @@ import { IconButton } from "../ui/IconButton";
 import styles from "./Player.module.css";
 import { useWorkspace } from "./workspace";
 
+const MAX_CAPTION_LENGTH = 84;
+
 export function VideoView() {
   const { editor, playback } = useWorkspace();
   const element = usePlaybackState(playback, (state) => state.player?.element);
   const caption = useSegment(editor, useCaptionSegmentId(playback) ?? "");
+  const captionText = usePlaybackState(
+    playback,
+    ({ positionMs }) => caption && getCaptionPage(caption.segment, positionMs, MAX_CAPTION_LENGTH),
+  );
   const captionStyle = useCaptionStyle();
   const frameRef = useRef<HTMLDivElement>(null);
 
@@ -27,13 +33,13 @@ export function VideoView() {
   }
 
   // The user's size applies in full screen; in the sidebar it would cover the picture.
-  const fontSize = `clamp(14px, ${captionStyle.fontSize / 8}cqw, ${captionStyle.fontSize}px)`;
+  const fontSize = `clamp(14px, ${captionStyle.fontSize / 7}cqw, ${captionStyle.fontSize}px)`;
 
   return (
     <div ref={frameRef} className={styles.video}>
       {caption && (
         <p className={styles.caption} style={{ ...getCaptionCss(captionStyle), fontSize }}>
-          {caption.speakerLabel}: {caption.segment.text}
+          {caption.speakerLabel}: {captionText}
         </p>
       )}
       <IconButton

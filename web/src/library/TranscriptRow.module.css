@@ -67,6 +67,14 @@
   color: var(--danger);
 }
 
+.cause {
+  composes: detail;
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
 .duration {
   flex: none;
   font-variant-numeric: tabular-nums;

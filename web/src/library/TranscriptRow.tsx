@@ -45,7 +45,7 @@ export function TranscriptRow({ transcript, checkbox, menu }: TranscriptRowProps
           <span data-status={status}>{label}</span>
         </p>
         {progressFraction !== null && <ProgressBar label={label} fraction={progressFraction} />}
-        {status === "failed" && <p className={styles.detail}>{transcript.errorMessage}</p>}
+        {status === "failed" && <p className={styles.cause}>{transcript.errorMessage}</p>}
         {captionMatch && (
           <p className={styles.match}>
             <MatchText match={captionMatch} />

@@ -14,6 +14,7 @@ const STATUS_EVENTS = [
 
 export interface ElementPlayer extends MediaPlayer {
   element: HTMLVideoElement;
+  setMuted(isMuted: boolean): void;
 }
 
 /** Plays audio or video in a media element, which authenticates with the media cookie. */
@@ -49,6 +50,9 @@ export const createElementPlayer: CreatePlayer<ElementPlayer> = (source, report)
     setSpeed(speed) {
       element.defaultPlaybackRate = speed;
       element.playbackRate = speed;
+    },
+    setMuted(isMuted) {
+      element.muted = isMuted;
     },
     release() {
       listeners.abort();

@@ -1,5 +1,5 @@
 .controls {
   display: flex;
   flex-direction: column;
-  gap: 20px;
+  gap: 18px;
 }

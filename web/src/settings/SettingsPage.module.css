@@ -14,7 +14,7 @@
 .preview {
   display: grid;
   align-content: safe center;
-  height: 200px;
+  height: 176px;
   padding: 4px 20px;
   overflow: hidden;
 }
@@ -50,4 +50,18 @@
 
 .destructive {
   color: var(--danger);
+}
+
+@media (height >= 640px) {
+  .preview {
+    position: sticky;
+    z-index: 1;
+    top: 0;
+    box-shadow: 0 1px var(--divider);
+  }
+
+  /* Keeps a focused control clear of the preview. */
+  .preview ~ * input {
+    scroll-margin-top: 240px;
+  }
 }

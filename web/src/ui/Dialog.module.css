@@ -1,4 +1,4 @@
-.dialog {
+:where(.dialog) {
   width: 480px;
   max-width: calc(100vw - 24px);
   max-height: calc(100dvh - 24px);
@@ -10,10 +10,6 @@
   color: var(--text);
   box-shadow: var(--shadow-overlay);
   animation: enter 160ms ease-out;
-}
-
-.wide {
-  width: 680px;
 }
 
 .dialog::backdrop {

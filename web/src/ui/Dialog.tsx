@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect, useRef, type ReactNode } from "react";
+import { useId, useLayoutEffect, useRef, type CSSProperties, type ReactNode } from "react";
 import { FaTimes } from "react-icons/fa";
 
 import { joinClassNames } from "./classNames";
@@ -8,12 +8,13 @@ import { IconButton } from "./IconButton";
 interface DialogProps {
   title: string;
   onClose: () => void;
-  isWide?: boolean;
+  className?: string;
+  style?: CSSProperties;
   children: ReactNode;
 }
 
 /** A modal that is open while mounted. It focuses the first control of `children`. */
-export function Dialog({ title, onClose, isWide, children }: DialogProps) {
+export function Dialog({ title, onClose, className, style, children }: DialogProps) {
   const dialogRef = useRef<HTMLDialogElement>(null);
   const titleId = useId();
 
@@ -27,7 +28,8 @@ export function Dialog({ title, onClose, isWide, children }: DialogProps) {
   return (
     <dialog
       ref={dialogRef}
-      className={joinClassNames(styles.dialog, isWide && styles.wide)}
+      className={joinClassNames(styles.dialog, className)}
+      style={style}
       aria-labelledby={titleId}
       onCancel={(event) => {
         event.preventDefault();

@@ -9,16 +9,23 @@ import { useFileDrop } from "./useFileDrop";
 
 interface DropZoneProps {
   hasFile: boolean;
+  isCompact: boolean;
   onFiles: (files: File[]) => void;
 }
 
-export function DropZone({ hasFile, onFiles }: DropZoneProps) {
+export function DropZone({ hasFile, isCompact, onFiles }: DropZoneProps) {
   const inputRef = useRef<HTMLInputElement>(null);
   const isDragging = useFileDrop(onFiles);
 
   return (
-    <div className={joinClassNames(styles.dropZone, isDragging && styles.dragging)}>
-      {!hasFile && <FaCloudUploadAlt aria-hidden />}
+    <div
+      className={joinClassNames(
+        styles.dropZone,
+        isCompact && styles.compact,
+        isDragging && styles.dragging,
+      )}
+    >
+      {!isCompact && <FaCloudUploadAlt aria-hidden />}
       <b>{isDragging ? "Let go to add the file" : "Drop a recording here"}</b>
       <p>{FILE_LIMITS_TEXT}</p>
       <Button variant="secondary" onClick={() => inputRef.current?.click()}>

@@ -26,6 +26,10 @@
   font-weight: 600;
 }
 
+.heading [data-stage="failed"] {
+  color: var(--danger);
+}
+
 .steps {
   display: grid;
   grid-template-columns: repeat(4, 1fr);

@@ -34,7 +34,7 @@ export function JobCard({ transcriptId, onDeleted }: JobCardProps) {
           <SourceIcon source="file" />
           <div className={styles.heading}>
             <h2>{job.title}</h2>
-            <p>{job.label}</p>
+            <p data-stage={job.stage}>{job.label}</p>
           </div>
           {job.canRetry && (
             <Button isBusy={job.isRetrying} onClick={job.retry}>

@@ -19,7 +19,7 @@ const SPEAKER_OPTIONS = SPEAKER_COUNT_OPTIONS.map(({ value, label }) => ({
   label,
 }));
 
-export function UploadForm() {
+export function UploadForm({ hasJobs }: { hasJobs: boolean }) {
   const fileStore = useUploadFileStore();
   const form = useUploadForm();
   const latestFile = useRef<File>(null);
@@ -37,7 +37,11 @@ export function UploadForm() {
 
   return (
     <>
-      <DropZone hasFile={file !== null} onFiles={selectFiles} />
+      <DropZone
+        hasFile={file !== null}
+        isCompact={hasJobs || file !== null}
+        onFiles={selectFiles}
+      />
       {file && (
         <Card>
           <CardRow className={styles.file}>

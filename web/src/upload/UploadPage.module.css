@@ -3,13 +3,18 @@
   flex-direction: column;
   align-items: center;
   gap: 4px;
-  padding: 32px 20px;
+  padding: 72px 20px;
   border: 2px dashed color-mix(in srgb, var(--file-accent) 50%, transparent);
   border-radius: var(--radius-sheet);
   background: var(--file-soft);
   color: var(--file-accent);
   text-align: center;
+  text-wrap: balance;
   transition: scale 150ms;
+}
+
+.compact {
+  padding-block: 20px;
 }
 
 .dragging {

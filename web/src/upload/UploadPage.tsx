@@ -25,7 +25,7 @@ export function UploadPage() {
       subtitle="Get captions for a call, lecture or video, with each speaker labelled."
       isNarrow
     >
-      <UploadForm />
+      <UploadForm hasJobs={jobIds.length > 0} />
       {jobIds.map((id) => (
         <JobCard key={id} transcriptId={id} onDeleted={() => removeJob(id)} />
       ))}
