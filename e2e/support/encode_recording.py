@@ -24,7 +24,7 @@ def read_turn(path: str, is_second_speaker: bool) -> np.ndarray:
         samples = resample_poly(samples, SAMPLE_RATE, reader.getframerate())
     # The synthesizer's voices are alike. Slowing one lowers its pitch and formants.
     if is_second_speaker:
-        samples = resample_poly(samples, 4, 3)
+        samples = resample_poly(samples, 5, 4)
     return np.concatenate([samples, np.zeros(PAUSE_SAMPLES)]).astype(np.float32)
 
 
