@@ -1,5 +1,4 @@
-/* The element selector outranks the shared dialog's size. */
-dialog.dialog {
+.dialog {
   --surface: var(--stage-control);
   --text: var(--stage-text);
   --secondary-text: var(--stage-text);

@@ -1,7 +1,7 @@
 import { getBackoffMs } from "../backoff";
 import type { Clock } from "../devices";
 
-const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 10_000;
 
 /** Runs an idempotent task until it succeeds, never twice at once. */
 export class RetryingTask {
