@@ -8,7 +8,14 @@ export type LivePhase = "idle" | "starting" | "running" | "naming" | "saving";
 export type Signal = "connecting" | "good" | "weak" | "offline";
 
 export type Activity =
-  "connecting" | "listening" | "noMicrophoneSignal" | "delayed" | "offline" | "paused" | "speaking";
+  | "connecting"
+  | "listening"
+  | "noMicrophoneSignal"
+  | "delayed"
+  | "offline"
+  | "paused"
+  | "speaking"
+  | "stopped";
 
 export type Tone = "normal" | "warning" | "danger";
 
@@ -95,6 +102,7 @@ export interface LiveState {
   phase: LivePhase;
   /** Null while idle. */
   source: LiveSource | null;
+  /** Save audio is on, and the server has room for it. */
   isSavingAudio: boolean;
   /** The date and time of Start. */
   defaultTitle: string;

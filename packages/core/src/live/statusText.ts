@@ -8,6 +8,7 @@ const ACTIVITIES: Record<Activity, [label: string, tone: Tone]> = {
   offline: ["No captions", "danger"],
   paused: ["Paused", "normal"],
   speaking: ["Speaking your reply", "normal"],
+  stopped: ["Stopped", "normal"],
 };
 
 const SIGNALS: Record<Signal, [label: string, tone: Tone]> = {

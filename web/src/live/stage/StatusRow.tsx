@@ -38,9 +38,9 @@ export function StatusRow() {
     <div className={styles.row}>
       <LevelMeter className={styles[status.tone]} />
       <p className={styles.activity}>
-        {isRunning ? status.label : "Stopped"} · {formatTime(elapsedMs)}
+        {status.label} · {formatTime(elapsedMs)}
       </p>
-      {isRunning && isSavingAudio && (
+      {isSavingAudio && (
         <p className={styles.badge}>
           <FaCircle aria-hidden size={9} className={styles.danger} />
           <span className={styles.optionalLabel}>Save audio is on</span>

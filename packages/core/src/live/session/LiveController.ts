@@ -4,7 +4,7 @@ import type { Rejection } from "../connection/protocol";
 import type { LiveDependencies, LiveSettings } from "../dependencies";
 import { MicrophoneError } from "../devices";
 import type { LivePhase, SaveResult, StartOptions } from "../state";
-import { describeNotice } from "../statusText";
+import { describeNotice, describeStatus } from "../statusText";
 import { createJournalEntry } from "../sync/journal";
 import { Reconciler } from "../sync/Reconciler";
 import { cleanText, MAX_TITLE_LENGTH } from "../text";
@@ -62,7 +62,8 @@ export class LiveController {
     if (this.phase === "starting") this.closeSession();
     if (this.phase !== "running" || !this.session) return;
     this.stopped = this.session.stop();
-    this.feed.update({ phase: "naming", level: 0, notice: null });
+    const status = describeStatus("stopped", this.feed.store.getState().status.signal, false);
+    this.feed.update({ phase: "naming", status, level: 0, notice: null, isSavingAudio: false });
   }
 
   async save(title: string): Promise<SaveResult | null> {

@@ -116,6 +116,7 @@ export class LiveSession {
     this.listener.onStateChange({
       ...this.view.getState(),
       ...this.reporter.update(this.getConditions()),
+      isSavingAudio: this.sync.record.entry.saveAudio && this.stream.isServerSavingAudio,
       level: this.capture.hasSignal && !this.capture.isMuted ? this.level : 0,
       elapsedMs: Math.floor(this.capture.elapsedMs / 1000) * 1000,
     });
