@@ -21,12 +21,10 @@ class Recognition:
 class ClipRecognizer(Protocol):
     """Thread-safe model for one language."""
 
-    def recognize_clips(
-        self, clips: Sequence[Samples], vocabulary: Sequence[str] = ()
-    ) -> Sequence[Recognition]:
-        """Return one result per clip, preferring the spellings in `vocabulary`.
+    def recognize_clip(self, clip: Samples, vocabulary: Sequence[str] = ()) -> Recognition:
+        """Return the text of `clip`, preferring the spellings in `vocabulary`.
 
-        Clips are gain-normalized and hold up to `MAX_CLIP_SAMPLES` of speech, plus padding.
+        `clip` is gain-normalized and holds up to `MAX_CLIP_SAMPLES` of speech, plus padding.
         """
 
 

@@ -6,13 +6,17 @@ from collections.abc import Sequence
 from sayline.speech.audio import SAMPLE_RATE, Samples
 from sayline.speech.clip_recognizer import ClipRecognizer, DraftRecognizer, DraftWord
 from sayline.speech.recognition import SampleReader, prepare_samples
-from sayline.speech.segmenter import Clip
+from sayline.speech.segmenter import PADDING_SAMPLES, Clip
 
-DECODE_INTERVAL_SAMPLES = int(0.3 * SAMPLE_RATE)
+DECODE_INTERVAL_SAMPLES = int(0.33 * SAMPLE_RATE)
+FIRST_WORD_INTERVAL_SAMPLES = int(0.25 * SAMPLE_RATE)
 PAUSE_SAMPLES = int(0.15 * SAMPLE_RATE)
 MIN_FREEZE_SAMPLES = 3 * SAMPLE_RATE
 MAX_WINDOW_SAMPLES = 6 * SAMPLE_RATE
 CUT_MARGIN_SAMPLES = SAMPLE_RATE
+STABLE_WORD_PROBABILITY = 0.8
+# Without a limit, a word that changes in every decode would hold back all the words after it.
+MAX_HIDDEN_WORD_COUNT = 4
 # Chinese and Japanese have no spaces, so each of their characters counts as a word.
 WORD_PATTERN = re.compile(r"\s*(?:[\u3040-\u9fff]|[^\s\u3040-\u9fff]+)")
 
@@ -26,12 +30,12 @@ class StatelessDraftRecognizer:
     def revise_draft(
         self, clip: Samples, draft: Sequence[DraftWord], fixed_count: int
     ) -> list[DraftWord]:
-        (recognition,) = self._recognizer.recognize_clips([clip])
+        recognition = self._recognizer.recognize_clip(clip)
         return [DraftWord(text) for text in WORD_PATTERN.findall(f" {recognition.text}")]
 
 
 class PartialDecoder:
-    """Shows the words that two decodes agree on, and every word at a pause.
+    """Shows the words that two decodes agree on or that are probable, and every word at a pause.
 
     Only a window at the end of the clip is decoded. The text before it is frozen, which keeps
     the cost of a decode constant.
@@ -56,7 +60,9 @@ class PartialDecoder:
         if self._decoded_sample >= speech_end_sample + PAUSE_SAMPLES:
             return
         is_pause = clip.end_sample >= speech_end_sample + PAUSE_SAMPLES
-        if not is_pause and clip.end_sample < self._decoded_sample + DECODE_INTERVAL_SAMPLES:
+        previous_sample = max(self._decoded_sample, clip.start_sample + PADDING_SAMPLES)
+        interval = DECODE_INTERVAL_SAMPLES if self._shown_words else FIRST_WORD_INTERVAL_SAMPLES
+        if not is_pause and clip.end_sample < previous_sample + interval:
             return
         self._decoded_sample = clip.end_sample
         window = clip.crop(self._window_start, clip.end_sample)
@@ -72,7 +78,7 @@ class PartialDecoder:
     def _decode_window(self, window: Clip, is_pause: bool) -> None:
         samples = prepare_samples(window, self._read_samples)
         words = self._recognizer.revise_draft(samples, self._draft, self._agreed_count)
-        self._agreed_count = len(words) if is_pause else _count_common_words(self._draft, words)
+        self._agreed_count = len(words) if is_pause else _count_stable_words(self._draft, words)
         self._draft = words
 
     def _freeze_head(self, window: Clip) -> Clip:
@@ -90,11 +96,17 @@ class PartialDecoder:
         self._draft, self._agreed_count = [], 0
 
 
-def _count_common_words(previous: Sequence[DraftWord], current: Sequence[DraftWord]) -> int:
-    for index, (old, new) in enumerate(zip(previous, current, strict=False)):
-        if _normalize_word(old) != _normalize_word(new):
+def _count_stable_words(previous: Sequence[DraftWord], current: Sequence[DraftWord]) -> int:
+    """Count the leading words that both decodes have, or that are complete and probable."""
+    for index in range(max(0, len(current) - MAX_HIDDEN_WORD_COUNT), len(current)):
+        word = current[index]
+        is_agreed = index < len(previous) and _normalize_word(previous[index]) == _normalize_word(
+            word
+        )
+        is_probable = index < len(current) - 1 and word.probability >= STABLE_WORD_PROBABILITY
+        if not (is_agreed or is_probable):
             return index
-    return min(len(previous), len(current))
+    return len(current)
 
 
 def _normalize_word(word: DraftWord) -> str:

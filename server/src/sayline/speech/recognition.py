@@ -1,24 +1,37 @@
 """Turns clips into text, and decides whether they were speech. Live streams and files share it."""
 
+import re
 from collections.abc import Callable, Sequence
 
 import numpy as np
 
 from sayline.speech.audio import SAMPLE_RATE, Samples
-from sayline.speech.clip_recognizer import ClipRecognizer
+from sayline.speech.clip_recognizer import ClipRecognizer, Recognition
 from sayline.speech.gain import normalize_gain
 from sayline.speech.segmenter import Clip
 
-CERTAIN_SPEECH_PROBABILITY = 0.97
 POSSIBLE_SPEECH_PROBABILITY = 0.8
-MIN_UNCERTAIN_CONFIDENCE = 0.99
+# Instrumental music peaks at about 0.98.
+CERTAIN_SPEECH_PROBABILITY = 0.99
+# The confidence that a clip needs falls from the first value to the second between those two.
+REQUIRED_CONFIDENCE_RANGE = (0.75, 0.35)
+DEFAULT_CONFIDENCE = 0.4
+# A guess at a short answer misleads more than "unclear speech" does.
+SHORT_ANSWER_SAMPLES = 2 * SAMPLE_RATE
+MIN_SHORT_ANSWER_CONFIDENCE = 0.2
+# What the model writes, often with high confidence, for music and clatter.
+NON_SPEECH_PATTERN = re.compile(
+    r"(you|uh|mm\W*hmm|thank you|thank.* for watching)\W*", re.IGNORECASE
+)
+MIN_CLIP_FRAME_COUNT = 4
 EDGE_PADDING_SAMPLES = SAMPLE_RATE // 10
 
 SampleReader = Callable[[int, int], Samples]
 
 
 def is_possible_speech(clip: Clip) -> bool:
-    return bool((clip.probabilities >= POSSIBLE_SPEECH_PROBABILITY).any())
+    is_long_enough = len(clip.probabilities) >= MIN_CLIP_FRAME_COUNT
+    return is_long_enough and bool((clip.probabilities >= POSSIBLE_SPEECH_PROBABILITY).any())
 
 
 def is_certain_speech(clip: Clip) -> bool:
@@ -37,7 +50,19 @@ def recognize_speech(
     recognizer: ClipRecognizer, clip: Clip, read_samples: SampleReader, vocabulary: Sequence[str]
 ) -> str:
     """Return the text of `clip`, or an empty string if it was probably not speech."""
-    (recognition,) = recognizer.recognize_clips([prepare_samples(clip, read_samples)], vocabulary)
-    has_words = any(character.isalnum() for character in recognition.text)
-    is_confident = (recognition.confidence or 0) >= MIN_UNCERTAIN_CONFIDENCE
-    return recognition.text if has_words and (is_certain_speech(clip) or is_confident) else ""
+    recognition = recognizer.recognize_clip(prepare_samples(clip, read_samples), vocabulary)
+    return recognition.text if _is_speech(clip, recognition) else ""
+
+
+def _is_speech(clip: Clip, recognition: Recognition) -> bool:
+    if not any(character.isalnum() for character in recognition.text):
+        return False
+    confidence = DEFAULT_CONFIDENCE if recognition.confidence is None else recognition.confidence
+    if is_certain_speech(clip):
+        return clip.sample_count > SHORT_ANSWER_SAMPLES or confidence >= MIN_SHORT_ANSWER_CONFIDENCE
+    required_confidence = np.interp(
+        clip.probabilities.max(),
+        (POSSIBLE_SPEECH_PROBABILITY, CERTAIN_SPEECH_PROBABILITY),
+        REQUIRED_CONFIDENCE_RANGE,
+    )
+    return confidence >= required_confidence and not NON_SPEECH_PATTERN.fullmatch(recognition.text)

@@ -75,8 +75,7 @@ class SpeechStream:
     def _find_speaker_change(self, clip: Clip) -> int | None:
         if not is_possible_speech(clip):
             return None
-        samples = self._read_samples(clip.start_sample, clip.end_sample)
-        change = self._speaker_tracker.find_speaker_change(samples, clip.start_sample)
+        change = self._speaker_tracker.find_change(clip, self._read_samples)
         return change if change is not None and clip.can_split(change) else None
 
     def _split_at_speaker_changes(self, clips: Sequence[Clip]) -> list[Clip]:
@@ -101,7 +100,7 @@ class SpeechStream:
         for clip, text in zip(clips, texts, strict=True):
             if text:
                 start, end = clip.start_sample, min(clip.end_sample, self._end_sample)
-                embedding = self._speaker_tracker.embed_clip(self._read_samples(start, end), start)
+                embedding = self._speaker_tracker.embed_speech(clip, self._read_samples)
                 self._pending_segments.append(StreamSegment(text, start, end, embedding))
         return not all(texts)
 

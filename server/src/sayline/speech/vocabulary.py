@@ -8,6 +8,7 @@ import jellyfish
 MIN_LETTER_COUNT = 5
 MIN_SPELLING_SIMILARITY = 0.85
 WORD_PATTERN = re.compile(r"[^\W\d_]+")
+SEPARATOR_PATTERN = re.compile(r"[.,;:?!]")
 
 
 def apply_phonetic_match(text: str, vocabulary: Sequence[str]) -> str:
@@ -36,6 +37,8 @@ def _replace_term(text: str, term: str, word_count: int, vocabulary: Sequence[st
 def _is_phonetic_match(phrase: str, term: str) -> bool:
     # A model capitalizes what it takes for a name. Ordinary words stay as they are.
     if len(term) < MIN_LETTER_COUNT or (term[0].isupper() and not phrase[0].isupper()):
+        return False
+    if SEPARATOR_PATTERN.search(phrase):
         return False
     if jellyfish.jaro_winkler_similarity(phrase.lower(), term.lower()) < MIN_SPELLING_SIMILARITY:
         return False

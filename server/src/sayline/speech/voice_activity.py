@@ -39,7 +39,7 @@ class SileroDetector:
         self._cell_state = np.zeros(STATE_SHAPE, np.float32)
 
     def detect_speech(self, frames: Samples) -> Probabilities:
-        frames = self._gain.normalize_frames(frames)
+        frames = self._gain.amplify_frames(frames)
         contexts = np.concatenate([self._context, frames[:, -CONTEXT_SAMPLES:]])
         self._context = contexts[-1:]
         inputs = {

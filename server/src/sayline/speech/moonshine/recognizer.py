@@ -6,7 +6,7 @@ from itertools import pairwise
 from sayline.speech.audio import Samples
 from sayline.speech.clip_recognizer import DraftWord, Recognition
 from sayline.speech.inference import locate_package_file
-from sayline.speech.moonshine.beam_search import Hypothesis, search_beam
+from sayline.speech.moonshine.beam_search import search_beam
 from sayline.speech.moonshine.biasing import VocabularyBias
 from sayline.speech.moonshine.draft_search import search_from_draft
 from sayline.speech.moonshine.loops import collapse_loop
@@ -24,12 +24,11 @@ class MoonshineRecognizer:
     def __init__(self, model: MoonshineModel) -> None:
         self._model = model
 
-    def recognize_clips(
-        self, clips: Sequence[Samples], vocabulary: Sequence[str] = ()
-    ) -> Sequence[Recognition]:
+    def recognize_clip(self, clip: Samples, vocabulary: Sequence[str] = ()) -> Recognition:
         bias = VocabularyBias(self._model.token_table, self._model.token_ids, vocabulary)
-        hypotheses = (search_beam(self._model.encode_clip(clip), bias) for clip in clips)
-        return [self._create_recognition(hypothesis) for hypothesis in hypotheses]
+        hypothesis = search_beam(self._model.encode_clip(clip), bias)
+        tokens = hypothesis.tokens if hypothesis.is_complete else collapse_loop(hypothesis.tokens)
+        return Recognition(decode_tokens(self._model.token_table, tokens), hypothesis.confidence)
 
     def revise_draft(
         self, clip: Samples, draft: Sequence[DraftWord], fixed_count: int
@@ -55,7 +54,3 @@ class MoonshineRecognizer:
             )
             for start, end in pairwise([*starts, len(tokens)])
         ]
-
-    def _create_recognition(self, hypothesis: Hypothesis) -> Recognition:
-        tokens = hypothesis.tokens if hypothesis.is_complete else collapse_loop(hypothesis.tokens)
-        return Recognition(decode_tokens(self._model.token_table, tokens), hypothesis.confidence)
