@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createApiClient } from "../../api";
 import { createFakeFetch, createMemoryStore, TEST_PREFERENCES } from "../../testing";
