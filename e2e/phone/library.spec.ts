@@ -86,7 +86,7 @@ test("scrolling loads the next page", async ({ page, user }) => {
   await expect(async () => {
     await page.mouse.wheel(0, 1000);
     await expect(getRow(page, "Lecture 1:")).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 });
 
 test("an opened transcript is readable after a restart with no server", async ({ page, user }) => {

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
 import { Divider } from "@/components/ui/Divider";
 import { LoadingView } from "@/components/ui/LoadingView";
 
@@ -36,15 +37,6 @@ export function LibraryList({ list, selection, onStartSelection, onDelete }: Pro
     void list.refresh().finally(() => setIsRefreshing(false));
   }
 
-  const errorBanner = list.error && (
-    <Banner
-      tone="danger"
-      message={describeError(list.error)}
-      action={{ label: "Try again", onPress: list.hasMore ? list.loadMore : list.refresh }}
-      style={styles.error}
-    />
-  );
-
   return (
     <FlashList
       data={list.items}
@@ -69,11 +61,25 @@ export function LibraryList({ list, selection, onStartSelection, onDelete }: Pro
       refreshing={isRefreshing}
       onRefresh={refreshList}
       onEndReached={list.loadMore}
-      ListFooterComponent={list.isLoadingMore ? <LoadingView label="Loading more" /> : errorBanner}
+      ListFooterComponent={<ListFooter list={list} />}
     />
   );
 }
 
+function ListFooter({ list }: Pick<Props, "list">): ReactElement | null {
+  const { error, hasMore, isLoadingMore, loadMore, refresh } = list;
+  if (isLoadingMore) return <LoadingView label="Loading more" />;
+  if (error) {
+    const action = { label: "Try again", onPress: hasMore ? loadMore : refresh };
+    return (
+      <Banner tone="danger" message={describeError(error)} action={action} style={styles.footer} />
+    );
+  }
+  return hasMore ? (
+    <Button label="Show more" variant="text" style={styles.footer} onPress={loadMore} />
+  ) : null;
+}
+
 const styles = StyleSheet.create({
-  error: { margin: spacing.screen },
+  footer: { margin: spacing.screen },
 });

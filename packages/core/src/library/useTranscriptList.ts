@@ -72,6 +72,13 @@ export function useTranscriptList(typedQuery = "", sort: LibrarySort = "date"): 
     return [...new Map(allItems.map((item) => [item.id, item])).values()];
   }, [pages]);
 
+  async function loadMore(): Promise<void> {
+    if (!result.hasNextPage || result.isFetchingNextPage) return;
+    // A list reports its end only once, so a call during a refresh must wait rather than be dropped.
+    if (result.isRefetching) await result.refetch({ cancelRefetch: false });
+    await result.fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
     items,
     query,
@@ -80,9 +87,7 @@ export function useTranscriptList(typedQuery = "", sort: LibrarySort = "date"): 
     error: result.error,
     hasMore: result.hasNextPage,
     isLoadingMore: result.isFetchingNextPage,
-    loadMore: () => {
-      if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
-    },
+    loadMore: () => void loadMore(),
     refresh: result.refetch,
   };
 }
