@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { SMALL_PHONE_VIEWPORT } from "../support/devices";
 import { expect, test } from "../support/fixtures";
 import { signInOnPhone } from "../support/phone";
 import { getButton, getSegmentRow, openTranscript } from "../support/phoneEditor";
@@ -22,9 +23,8 @@ test("acceptance check 8: tapping a segment seeks to its start and highlights it
   await getSegmentRow(page, segment.text).click();
 
   await expect.poll(() => getPlayerPositionMs(page)).toBe(segment.startMs);
-  await expect(page.locator("[data-testid=segment][aria-selected=true]")).toHaveText(
-    await getSegmentRow(page, segment.text).textContent().then(String),
-  );
+  await expect(getSegmentRow(page, segment.text)).toHaveAttribute("aria-selected", "true");
+  await expect(page.locator("[data-testid=segment][aria-selected=true]")).toHaveCount(1);
 });
 
 test("the captions over a video follow its playback", async ({ page, user }) => {
@@ -37,4 +37,16 @@ test("the captions over a video follow its playback", async ({ page, user }) => 
   await expect(page.locator("video")).toBeVisible();
   await expect(page.getByTestId("video-caption")).toContainText("working together");
   await expect(page.getByTestId("video-caption")).toContainText("accident");
+});
+
+test("a tap near the end of the waveform scrolls to the last segment", async ({ page, user }) => {
+  const { segments } = await uploadRecording(user, await createRecording(user, { turnCount: 6 }));
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await signInOnPhone(page, user);
+  await openTranscript(page, "Interview");
+  await page.getByRole("slider", { name: "Position" }).click({ position: { x: 270, y: 20 } });
+
+  const lastRow = getSegmentRow(page, segments.at(-1)!.text);
+  await expect(lastRow).toHaveAttribute("aria-selected", "true");
+  await expect(lastRow).toBeInViewport();
 });

@@ -40,7 +40,9 @@ export async function createRecording(
     const wavPaths: string[] = [];
     for (const [index, text] of INTERVIEW_TURNS.slice(0, turnCount).entries()) {
       wavPaths.push(path.join(directory, `${index}.wav`));
-      await writeFile(wavPaths[index]!, await synthesizeSpeech(user, text, index % 2));
+      // The encoder slows the second voice by this factor.
+      const speed = index % 2 === 0 ? 1 : 1.25;
+      await writeFile(wavPaths[index]!, await synthesizeSpeech(user, text, index % 2, speed));
     }
     const outputPath = path.join(directory, name);
     const scriptPath = path.join(__dirname, "encode_recording.py");

@@ -7,8 +7,9 @@ export async function synthesizeSpeech(
   { api }: TestUser,
   text: string,
   voiceIndex = 0,
+  speed = 1,
 ): Promise<Buffer> {
   const voices = await getData(api.http.GET("/voices"));
-  const body = { text, voiceId: voices[voiceIndex]!.id, speed: 1 };
+  const body = { text, voiceId: voices[voiceIndex]!.id, speed };
   return Buffer.from(await getData(api.http.POST("/tts", { body, parseAs: "arrayBuffer" })));
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useIsFocused } from "@react-navigation/native";
 import { type TranscriptEditor, useEditorState } from "@sayline/core/editor";
 import { usePlayback } from "@sayline/core/playback";
 import { StatusBar } from "expo-status-bar";
@@ -29,6 +29,7 @@ type Props = {
 export function EditorView({ editor, isOffline, startMs }: Props): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const { width, height } = useWindowDimensions();
   const playback = usePlayback(editor, useServices().media.createPlayer);
   const [requestedEditId, setRequestedEditId] = useState<string | null>(null);
@@ -48,6 +49,7 @@ export function EditorView({ editor, isOffline, startMs }: Props): ReactElement 
       playback,
       editSegment(segmentId) {
         editor.endTextEdit();
+        cursorIndexRef.current = 0;
         setRequestedEditId(segmentId);
       },
       getCursorIndex: () => cursorIndexRef.current,
@@ -80,7 +82,7 @@ export function EditorView({ editor, isOffline, startMs }: Props): ReactElement 
 
   return (
     <EditorContext value={context}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

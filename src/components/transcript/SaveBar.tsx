@@ -1,6 +1,6 @@
 import { MIN_TOUCH_TARGET, spacing } from "@sayline/core/design";
 import { describeUnsavedChanges, EDITOR_MESSAGES, useEditorState } from "@sayline/core/editor";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -18,6 +18,7 @@ export function SaveBar(): ReactElement | null {
   const palette = usePalette();
   const { canUndo, canRedo, unsavedChangeCount, saveStatus, saveError, hasDraftWriteFailed } =
     useEditorState(editor, (state) => state);
+  const [isStacked, setIsStacked] = useState(false);
   const isVisible = canUndo || canRedo || unsavedChangeCount > 0;
   const summary = describeUnsavedChanges(unsavedChangeCount);
   useAnnouncement(isVisible ? summary : null);
@@ -30,6 +31,11 @@ export function SaveBar(): ReactElement | null {
       )}
       {hasDraftWriteFailed && (
         <Banner tone="warning" style={styles.banner} {...EDITOR_MESSAGES.draftWriteFailed} />
+      )}
+      {isStacked && (
+        <AppText variant="detail" style={styles.stackedSummary}>
+          {summary}
+        </AppText>
       )}
       <View style={styles.controls}>
         <IconButton
@@ -46,9 +52,15 @@ export function SaveBar(): ReactElement | null {
           disabled={!canRedo}
           onPress={() => revealSegment(editor.redo())}
         />
-        <AppText variant="detail" maxFontSizeMultiplier={1.3} style={styles.summary}>
-          {summary}
-        </AppText>
+        <View
+          style={styles.summary}
+          // Large text does not fit between the buttons, so it moves to a line of its own.
+          onLayout={({ nativeEvent }) => {
+            if (nativeEvent.layout.height > MIN_TOUCH_TARGET) setIsStacked(true);
+          }}
+        >
+          {!isStacked && <AppText variant="detail">{summary}</AppText>}
+        </View>
         <Button
           label="Save"
           isBusy={saveStatus === "saving"}
@@ -71,5 +83,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.screen,
   },
   summary: { flex: 1, paddingHorizontal: spacing.xs },
+  stackedSummary: { paddingHorizontal: spacing.screen },
   saveButton: { minWidth: 96, minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.md },
 });

@@ -8,55 +8,65 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { usePalette } from "@/hooks/usePalette";
 
-const STEP_STATES = {
-  done: { icon: "check-circle", word: "done" },
-  current: { icon: "dot-circle", word: "in progress" },
-  waiting: { icon: "circle", word: "to come" },
-};
+const MARKER_SIZE = 24;
 
+type StepState = "done" | "in progress" | "to come";
+
+/** The stages of a file as a timeline. */
 export function JobSteps({ stage }: { stage: JobStatus["stage"] }): ReactElement {
-  const palette = usePalette();
   const currentIndex = JOB_STEPS.findIndex((step) => step.stage === stage);
 
-  function getStepState(index: number): keyof typeof STEP_STATES {
+  function getStepState(index: number): StepState {
     if (index < currentIndex || stage === "ready") return "done";
-    return index === currentIndex ? "current" : "waiting";
+    return index === currentIndex ? "in progress" : "to come";
   }
 
   return (
     <Card>
       <View style={styles.steps}>
-        {JOB_STEPS.map(({ label }, index) => {
-          const state = getStepState(index);
-          const isWaiting = state === "waiting";
-          return (
-            <View
-              key={label}
-              accessible
-              aria-label={`${label}, ${STEP_STATES[state].word}`}
-              style={styles.step}
-            >
-              <Icon
-                name={STEP_STATES[state].icon}
-                isOutline={state !== "done"}
-                color={isWaiting ? palette.outline : palette.file.accent}
-                size={20}
-              />
-              <AppText
-                variant={state === "current" ? "rowTitle" : "body"}
-                color={isWaiting ? palette.secondaryText : undefined}
-              >
-                {label}
-              </AppText>
-            </View>
-          );
-        })}
+        {JOB_STEPS.map(({ label }, index) => (
+          <Step key={label} label={label} state={getStepState(index)} isFirst={index === 0} />
+        ))}
       </View>
     </Card>
   );
 }
 
+function Step({ label, state, isFirst }: { label: string; state: StepState; isFirst: boolean }) {
+  const { file, divider, outline, surface, secondaryText } = usePalette();
+  const isReached = state !== "to come";
+  const markerColor = { done: file.accent, "in progress": file.soft, "to come": divider }[state];
+  return (
+    <View accessible aria-label={`${label}, ${state}`}>
+      {!isFirst && (
+        <View style={[styles.connector, { backgroundColor: isReached ? file.accent : divider }]} />
+      )}
+      <View style={styles.step}>
+        <View style={[styles.marker, { backgroundColor: markerColor }]}>
+          {state === "done" && <Icon name="check" color={surface} size={12} />}
+          {state === "in progress" && <Icon name="arrow-right" color={file.accent} size={12} />}
+          {state === "to come" && <Icon name="circle" color={outline} size={6} />}
+        </View>
+        <AppText
+          variant={state === "in progress" ? "rowTitle" : "body"}
+          color={isReached ? undefined : secondaryText}
+        >
+          {label}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  steps: { gap: spacing.md, padding: spacing.screen },
-  step: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 24 },
+  steps: { padding: spacing.screen },
+  step: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: MARKER_SIZE / 2,
+  },
+  connector: { width: 2, height: 14, marginLeft: MARKER_SIZE / 2 - 1 },
 });

@@ -1,8 +1,9 @@
 import { NavigationContainerRefContext, StackActions } from "@react-navigation/native";
 import { useDeviceData } from "@sayline/core/account";
 import { useDraftDeviceData } from "@sayline/core/editor";
-import { type JobResult, UploadsProvider } from "@sayline/core/uploads";
-import { type ReactElement, type ReactNode, use, useMemo } from "react";
+import { usePreferences } from "@sayline/core/preferences";
+import { type JobResult, UploadsProvider, useLocalUploads } from "@sayline/core/uploads";
+import { type ReactElement, type ReactNode, use, useEffect, useMemo } from "react";
 
 import { useToast } from "@/components/ui/Toast";
 import { useServices } from "@/services/ServicesContext";
@@ -36,7 +37,19 @@ export function UploadsRoot({ children }: { children: ReactNode }): ReactElement
 
   return (
     <UploadsProvider fileSource={fileSource} onJobFinished={announceResult}>
+      <UploadWakeLock />
       {children}
     </UploadsProvider>
   );
+}
+
+/** A locked phone suspends the app, and the upload with it. */
+function UploadWakeLock(): null {
+  const { keepAwake } = useServices().live;
+  const isEnabled = usePreferences().preferences.display.keepAwake;
+  const isSending = useLocalUploads().some(({ state }) => state === "sending");
+  useEffect(() => {
+    if (isEnabled && isSending) return keepAwake.acquire();
+  }, [isEnabled, isSending, keepAwake]);
+  return null;
 }

@@ -67,10 +67,15 @@ export function createDocument({ title, segments, speakers }: Transcript): Edito
   };
 }
 
+/** Removes NUL and unpaired surrogates, which pasted text can hold and the server refuses. */
+function removeInvalidCharacters(text: string): string {
+  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, "$1");
+}
+
 /** Returns the document as it is saved: text is trimmed, and emptied segments are removed. */
 export function normalizeDocument(document: EditorDocument): EditorDocument {
   const segments = document.segments
-    .map((segment) => ({ ...segment, text: segment.text.trim() }))
+    .map((segment) => ({ ...segment, text: removeInvalidCharacters(segment.text).trim() }))
     .filter((segment) => segment.text !== "");
   return removeUnusedSpeakers({ ...document, segments });
 }

@@ -16,12 +16,15 @@ export function startDraftWriter(store: EditorStore, storage: KeyValueStore): ()
     const state = store.getState();
     const { transcript, baseRevision, unconfirmedSaveId } = state;
     const draft = { baseRevision, unconfirmedSaveId, document: state.document };
+    let hasDraftWriteFailed = false;
     try {
       if (state.unsavedChangeCount === 0) await removeDraft(storage, transcript.id);
       else await writeDraft(storage, transcript.id, draft);
-      updateState(store, { hasDraftWriteFailed: false });
     } catch {
-      updateState(store, { hasDraftWriteFailed: true });
+      hasDraftWriteFailed = true;
+    }
+    if (hasDraftWriteFailed !== store.getState().hasDraftWriteFailed) {
+      updateState(store, { hasDraftWriteFailed });
     }
   }
 

@@ -35,13 +35,17 @@ export function describeUnsavedChanges(changeCount: number): string {
 }
 
 export function describeGap({ startMs, endMs }: GapRow): string {
-  return `No captions from ${formatTime(startMs)} to ${formatTime(endMs)}`;
+  const [start, end] = [formatTime(startMs), formatTime(endMs)];
+  return start === end
+    ? `No captions for a moment at ${start}`
+    : `No captions from ${start} to ${end}`;
 }
 
 /** Returns a line such as "File · 6 Jan · 1:02:45 · 2 speakers". */
 export function describeTranscript(transcript: Transcript): string {
   const { source, createdAt, durationMs, speakerCount } = transcript;
-  const parts = [SOURCE_LABELS[source], formatDate(createdAt), formatTime(durationMs)];
+  const parts = [SOURCE_LABELS[source], formatDate(createdAt)];
+  if (durationMs > 0) parts.push(formatTime(durationMs));
   if (speakerCount > 0) parts.push(formatCount(speakerCount, "speaker"));
   return parts.join(" · ");
 }

@@ -34,6 +34,7 @@ export function useFindReplace(editor: TranscriptEditor) {
   const [replacement, setReplacement] = useState("");
   const [isWholeWord, setIsWholeWord] = useState(false);
   const [stepCount, setStepCount] = useState(0);
+  const [lastReplacement, setLastReplacement] = useState({ count: 0, segments });
   const { vocabularyOffer, offerWord } = useVocabularyOffer();
 
   const matches = useMemo(
@@ -50,7 +51,10 @@ export function useFindReplace(editor: TranscriptEditor) {
   useEffect(() => () => editor.highlightStore.setState(NO_HIGHLIGHTS), [editor]);
 
   function replaceMatches(replacedMatches: Match[]): void {
-    if (editor.replaceMatches(replacedMatches, replacement)) offerWord(replacement);
+    if (!editor.replaceMatches(replacedMatches, replacement)) return;
+    offerWord(replacement);
+    const { segments: replaced } = editor.store.getState().document;
+    setLastReplacement({ count: replacedMatches.length, segments: replaced });
   }
 
   function replaceActive(): void {
@@ -67,13 +71,17 @@ export function useFindReplace(editor: TranscriptEditor) {
     setQuery(text: string): void {
       setQuery(text);
       setStepCount(0);
+      setLastReplacement({ count: 0, segments });
     },
     replacement,
     setReplacement,
     isWholeWord,
     setIsWholeWord,
     matchCount,
-    summary: describeMatches(query, activeIndex, matchCount),
+    summary:
+      matchCount === 0 && lastReplacement.count > 0 && lastReplacement.segments === segments
+        ? `${lastReplacement.count} replaced`
+        : describeMatches(query, activeIndex, matchCount),
     activeMatch,
     findNext: () => setStepCount(activeIndex + 1),
     findPrevious: () => setStepCount(activeIndex - 1),

@@ -6,6 +6,8 @@ import { describeError } from "../api";
 import { EDITOR_MESSAGES, listDraftIds, type TranscriptEditor } from "../editor";
 import { downloadExport, type ExportFormat, type SaveFile } from "./download";
 
+const MAX_EXPORT_COUNT = 200;
+
 export type ExportOptions = {
   transcriptIds: readonly string[];
   saveFile: SaveFile;
@@ -45,6 +47,10 @@ export function useExport(options: ExportOptions) {
 
   /** Resolves to true if the file was handed to `saveFile`. Never rejects. */
   async function exportAs(format: ExportFormat): Promise<boolean> {
+    if (transcriptIds.length > MAX_EXPORT_COUNT) {
+      setError(`Select up to ${MAX_EXPORT_COUNT} transcripts for one export.`);
+      return false;
+    }
     setPendingFormat(format);
     setError(null);
     try {

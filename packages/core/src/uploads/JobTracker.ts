@@ -3,15 +3,18 @@ import type { Transcript, TranscriptSummary } from "../library";
 
 const PENDING_PAGE_SIZE = 100;
 
+/** `transcript` is null if it was deleted before its job finished. */
+type JobListener = (transcriptId: string, transcript: Transcript | null) => void;
+
 /** Follows transcripts from uploading, queued or processing to ready or failed. */
 export class JobTracker {
   private readonly watchedIds = new Set<string>();
-  private readonly listeners = new Set<(transcript: Transcript) => void>();
+  private readonly listeners = new Set<JobListener>();
 
   constructor(private readonly api: ApiClient) {}
 
-  /** Calls `listener` once for each job that finishes. Returns a function that unsubscribes it. */
-  subscribe(listener: (transcript: Transcript) => void): () => void {
+  /** Calls `listener` once for each job that ends. Returns a function that unsubscribes it. */
+  subscribe(listener: JobListener): () => void {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   }
@@ -43,11 +46,11 @@ export class JobTracker {
       const transcript = await getData(request);
       const isFinished = transcript.status === "ready" || transcript.status === "failed";
       if (isFinished && this.watchedIds.delete(id)) {
-        this.listeners.forEach((listener) => listener(transcript));
+        this.listeners.forEach((listener) => listener(id, transcript));
       }
     } catch (error) {
       if (!hasErrorCode(error, "not_found")) throw error;
-      this.watchedIds.delete(id);
+      if (this.watchedIds.delete(id)) this.listeners.forEach((listener) => listener(id, null));
     }
   }
 }

@@ -1,19 +1,11 @@
-import { createStore } from "zustand/vanilla";
-
 import type { Account, DeviceData } from "../account";
 import { hasErrorCode, isTransientError } from "../api";
 import type { FileSource, PickedFile } from "./files";
-import { type JournalEntry, readJournal, removeJournalEntry, writeJournalEntry } from "./journal";
+import { type JournalEntry, readJournal, writeJournalEntry } from "./journal";
 import { FileReadError, openUpload, sendRemainingBytes } from "./transfer";
+import { type LocalUpload, UploadList } from "./UploadList";
 
 const RETRY_DELAYS_MS = [1000, 2000, 5000, 10_000];
-
-export type LocalUpload = JournalEntry & {
-  bytesSent: number;
-  /** "waiting" retries by itself; "failed" needs the user. */
-  state: "sending" | "waiting" | "failed";
-  error: unknown;
-};
 
 export type UploadOptions = Pick<JournalEntry, "language" | "expectedSpeakerCount">;
 
@@ -29,7 +21,7 @@ type Attempt = { abort(): void; completion: Promise<void> };
 
 /** Sends each upload in the journal until the server has it all, across drops and restarts. */
 export class UploadManager implements DeviceData {
-  readonly store = createStore<{ uploads: LocalUpload[] }>(() => ({ uploads: [] }));
+  readonly list: UploadList;
   private readonly attempts = new Map<string, Attempt>();
   /** Null while the manager is stopped. */
   private listener: UploadListener | null = null;
@@ -38,13 +30,15 @@ export class UploadManager implements DeviceData {
   constructor(
     private readonly account: Pick<Account, "api" | "storage" | "network" | "createId">,
     private readonly fileSource: FileSource,
-  ) {}
+  ) {
+    this.list = new UploadList(account.storage, fileSource);
+  }
 
   async start(listener: UploadListener): Promise<void> {
     this.listener = listener;
     // A request that was sent on the previous network would hang until its timeout.
     this.unsubscribeFromNetwork = this.account.network.subscribe(() => this.resumeUploads());
-    (await readJournal(this.account.storage)).forEach((entry) => this.listUpload(entry));
+    (await readJournal(this.account.storage)).forEach((entry) => this.list.addEntry(entry));
     this.resumeUploads();
   }
 
@@ -69,16 +63,16 @@ export class UploadManager implements DeviceData {
       await writeJournalEntry(this.account.storage, entry);
       await file.retain(entry.transcriptId);
     } catch (error) {
-      await this.removeUpload(entry.transcriptId);
+      await this.list.removeUpload(entry.transcriptId);
       throw error;
     }
-    this.listUpload(entry);
+    this.list.addEntry(entry);
     this.resumeUpload(entry.transcriptId);
     return entry.transcriptId;
   }
 
   async cancelUpload(transcriptId: string): Promise<void> {
-    const persistence = this.updateEntry(transcriptId, { isCancelled: true });
+    const persistence = this.list.updateEntry(transcriptId, { isCancelled: true });
     this.resumeUpload(transcriptId);
     await persistence;
   }
@@ -101,7 +95,7 @@ export class UploadManager implements DeviceData {
       } catch (error) {
         if (signal.aborted) return;
         const isWaiting = isTransientError(error) && !(error instanceof FileReadError);
-        const upload = this.update(transcriptId, {
+        const upload = this.list.updateUpload(transcriptId, {
           state: isWaiting ? "waiting" : "failed",
           error,
         });
@@ -121,24 +115,24 @@ export class UploadManager implements DeviceData {
   }
 
   hasUnsentData(): boolean {
-    return this.store.getState().uploads.some(({ isCancelled }) => !isCancelled);
+    return this.list.getUploads().some(({ isCancelled }) => !isCancelled);
   }
 
   async clear(): Promise<void> {
     this.stop();
-    const { uploads } = this.store.getState();
-    await Promise.all(uploads.map(({ transcriptId }) => this.removeUpload(transcriptId)));
+    const uploads = this.list.getUploads();
+    await Promise.all(uploads.map(({ transcriptId }) => this.list.removeUpload(transcriptId)));
   }
 
   private resumeUploads(): void {
-    for (const { transcriptId, state } of this.store.getState().uploads) {
+    for (const { transcriptId, state } of this.list.getUploads()) {
       if (state !== "failed") this.resumeUpload(transcriptId);
     }
   }
 
   private async sendUpload(id: string, listener: UploadListener, signal: AbortSignal) {
     const { api } = this.account;
-    const entry = this.store.getState().uploads.find(({ transcriptId }) => transcriptId === id);
+    const entry = this.list.getUpload(id);
     if (!entry) return;
     try {
       if (entry.isCancelled) {
@@ -146,10 +140,10 @@ export class UploadManager implements DeviceData {
         await api.http.DELETE("/transcripts/{id}", { params: { path: { id } } });
       } else {
         const { status, upload } = await openUpload(api, entry);
-        if (!entry.isRegistered) await this.updateEntry(id, { isRegistered: true });
+        if (!entry.isRegistered) await this.list.updateEntry(id, { isRegistered: true });
         if (status === "uploading" && upload) {
           const onProgress = (bytesSent: number) =>
-            this.update(id, { bytesSent, state: "sending", error: null });
+            this.list.updateUpload(id, { bytesSent, state: "sending", error: null });
           onProgress(upload.bytesSent);
           listener.onAccepted(id);
           const { fileSource } = this;
@@ -168,33 +162,6 @@ export class UploadManager implements DeviceData {
       if (!hasErrorCode(error, "not_found") && !hasErrorCode(error, "upload_expired")) throw error;
     }
     await listener.onEnded(id);
-    if (!signal.aborted) await this.removeUpload(id);
-  }
-
-  private listUpload(entry: JournalEntry): void {
-    const { uploads } = this.store.getState();
-    if (uploads.some(({ transcriptId }) => transcriptId === entry.transcriptId)) return;
-    const upload: LocalUpload = { ...entry, bytesSent: 0, state: "sending", error: null };
-    this.store.setState({ uploads: [...uploads, upload] });
-  }
-
-  private update(id: string, changes: Partial<LocalUpload>): LocalUpload | undefined {
-    const uploads = this.store
-      .getState()
-      .uploads.map((upload) => (upload.transcriptId === id ? { ...upload, ...changes } : upload));
-    this.store.setState({ uploads });
-    return uploads.find(({ transcriptId }) => transcriptId === id);
-  }
-
-  private async updateEntry(id: string, changes: Partial<JournalEntry>): Promise<void> {
-    const upload = this.update(id, changes);
-    if (upload) await writeJournalEntry(this.account.storage, upload);
-  }
-
-  private async removeUpload(id: string): Promise<void> {
-    await this.fileSource.remove(id);
-    await removeJournalEntry(this.account.storage, id);
-    const uploads = this.store.getState().uploads.filter(({ transcriptId }) => transcriptId !== id);
-    this.store.setState({ uploads });
+    if (!signal.aborted) await this.list.removeUpload(id);
   }
 }

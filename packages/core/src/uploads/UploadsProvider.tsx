@@ -1,5 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
-import { createContext, type ReactNode, use, useEffect, useEffectEvent, useMemo } from "react";
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+} from "react";
 
 import { useAccount, useDeviceData } from "../account";
 import { refreshLibrary } from "../library";
@@ -12,7 +20,12 @@ const POLL_INTERVAL_MS = 3000;
 
 const PENDING_QUERY_KEY = ["transcripts", "pending"];
 
-type Uploads = { manager: UploadManager; watchJob: (transcriptId: string) => void };
+type Uploads = {
+  manager: UploadManager;
+  watchJob: (transcriptId: string) => void;
+  /** The last poll got no answer, so the state of a job may be out of date. */
+  hasPollFailed: boolean;
+};
 
 const UploadsContext = createContext<Uploads | null>(null);
 
@@ -29,20 +42,17 @@ export function UploadsProvider({ fileSource, onJobFinished, children }: Props):
   const { api, queryClient } = account;
   const tracker = useMemo(() => new JobTracker(api), [api]);
   const manager = useMemo(() => new UploadManager(account, fileSource), [account, fileSource]);
-  const uploads = useMemo<Uploads>(
-    () => ({
-      manager,
-      watchJob(transcriptId) {
-        tracker.watchJob(transcriptId);
-        void queryClient.invalidateQueries({ queryKey: PENDING_QUERY_KEY });
-      },
-    }),
-    [manager, tracker, queryClient],
+  const watchJob = useCallback(
+    (transcriptId: string) => {
+      tracker.watchJob(transcriptId);
+      void queryClient.invalidateQueries({ queryKey: PENDING_QUERY_KEY });
+    },
+    [tracker, queryClient],
   );
   const reportResult = useEffectEvent(onJobFinished);
   useDeviceData(manager);
 
-  const { data: pendingTranscripts } = useQuery({
+  const { data: pendingTranscripts, isError: hasPollFailed } = useQuery({
     queryKey: PENDING_QUERY_KEY,
     queryFn: ({ signal }) => tracker.pollJobs(signal),
     refetchInterval: ({ state }) =>
@@ -55,23 +65,29 @@ export function UploadsProvider({ fileSource, onJobFinished, children }: Props):
 
   useEffect(
     () =>
-      tracker.subscribe(({ id, title, status }) => {
+      tracker.subscribe((id, transcript) => {
         void refreshLibrary(queryClient, id);
-        reportResult(createJobResult(id, title, status === "ready" ? "ready" : "failed"));
+        if (!transcript) return;
+        const status = transcript.status === "ready" ? "ready" : "failed";
+        reportResult(createJobResult(id, transcript.title, status));
       }),
     [tracker, queryClient],
   );
 
   useEffect(() => {
     void manager.start({
-      onAccepted: uploads.watchJob,
+      onAccepted: watchJob,
       onEnded: (transcriptId) => refreshLibrary(queryClient, transcriptId),
       onFailed: ({ transcriptId, fileName }) =>
         reportResult(createJobResult(transcriptId, fileName, "failed")),
     });
     return () => manager.stop();
-  }, [manager, uploads, queryClient]);
+  }, [manager, watchJob, queryClient]);
 
+  const uploads = useMemo(
+    () => ({ manager, watchJob, hasPollFailed }),
+    [manager, watchJob, hasPollFailed],
+  );
   return <UploadsContext value={uploads}>{children}</UploadsContext>;
 }
 

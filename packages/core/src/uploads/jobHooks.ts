@@ -5,8 +5,8 @@ import { useShallow } from "zustand/react/shallow";
 import { useAccount } from "../account";
 import { describeError } from "../api";
 import { loadTranscript, refreshLibrary, transcriptKeys, useDeleteTranscripts } from "../library";
-import { describeJob, describeUpload, type JobDescription } from "./status";
-import type { LocalUpload } from "./UploadManager";
+import { describeJob, describeUnavailableJob, describeUpload, type JobDescription } from "./status";
+import type { LocalUpload } from "./UploadList";
 import { useUploads } from "./UploadsProvider";
 
 export type JobStatus = JobDescription & {
@@ -20,13 +20,13 @@ export type JobStatus = JobDescription & {
 /** Lists the uploads from this device that the server does not have in full. */
 export function useLocalUploads(): LocalUpload[] {
   return useStore(
-    useUploads().manager.store,
+    useUploads().manager.list.store,
     useShallow(({ uploads }) => uploads.filter(({ isCancelled }) => !isCancelled)),
   );
 }
 
 export function useLocalUpload(transcriptId: string): LocalUpload | undefined {
-  return useStore(useUploads().manager.store, ({ uploads }) =>
+  return useStore(useUploads().manager.list.store, ({ uploads }) =>
     uploads.find((upload) => upload.transcriptId === transcriptId),
   );
 }
@@ -47,9 +47,9 @@ export function useRetryJob(): UseMutationResult<void, Error, string> {
 /** Describes a file from its upload to ready or failed. Null until its state is known. */
 export function useJobStatus(transcriptId: string): JobStatus | null {
   const account = useAccount();
-  const { manager } = useUploads();
+  const { manager, hasPollFailed } = useUploads();
   const upload = useLocalUpload(transcriptId);
-  const { data } = useQuery({
+  const { data, error } = useQuery({
     queryKey: transcriptKeys.detail(transcriptId),
     queryFn: () => loadTranscript(account, transcriptId),
     enabled: upload?.isRegistered ?? true,
@@ -57,7 +57,13 @@ export function useJobStatus(transcriptId: string): JobStatus | null {
   const retryJob = useRetryJob();
   const deletion = useDeleteTranscripts();
 
-  const description = upload ? describeUpload(upload) : data && describeJob(data.transcript);
+  function describeState(): JobDescription | null {
+    if (upload) return describeUpload(upload);
+    if (error) return describeUnavailableJob(data?.transcript.title ?? "This file", error);
+    return data ? describeJob(data.transcript, hasPollFailed) : null;
+  }
+
+  const description = describeState();
   if (!description) return null;
   const actionError = retryJob.error ?? deletion.error;
 

@@ -2,7 +2,7 @@ import { describeError, NetworkError } from "../api";
 import { formatBytes, formatCount } from "../format";
 import { describeStatus, type Transcript } from "../library";
 import { FileReadError } from "./transfer";
-import type { LocalUpload } from "./UploadManager";
+import type { LocalUpload } from "./UploadList";
 
 export const JOB_STEPS = [
   { stage: "uploading", label: "Upload" },
@@ -25,8 +25,22 @@ export type JobDescription = {
 
 export type JobResult = { transcriptId: string; status: "ready" | "failed"; message: string };
 
+const STALE_MESSAGE =
+  "Can't reach server, so this may be out of date. It updates when the connection is back.";
+
 export function describeUpload(upload: LocalUpload): JobDescription {
   const { fileName: title, bytesSent, sizeBytes, state, error } = upload;
+  if (upload.isCancelled) {
+    const message = "Sayline removes the upload as soon as it can reach the server.";
+    return {
+      stage: "uploading",
+      title,
+      label: "Cancelling",
+      message,
+      progress: null,
+      canRetry: false,
+    };
+  }
   if (state === "failed") {
     const isUnreadable = error instanceof FileReadError;
     const message = isUnreadable
@@ -74,17 +88,31 @@ function describeStage(transcript: Transcript): string {
 }
 
 /** Returns null for a live session that is still recording, which has no job. */
-export function describeJob(transcript: Transcript): JobDescription | null {
+export function describeJob(transcript: Transcript, isStale: boolean): JobDescription | null {
   const { status, title, remainingRetryCount } = transcript;
   if (status === "recording") return null;
+  const isPending = status !== "ready" && status !== "failed";
   const { label, progressFraction } = describeStatus({ ...transcript, match: null });
   return {
     stage: status,
     title,
     label,
-    message: describeStage(transcript),
+    message: isStale && isPending ? STALE_MESSAGE : describeStage(transcript),
     progress: progressFraction,
     canRetry: status === "failed" && remainingRetryCount > 0,
+  };
+}
+
+/** Describes a job whose transcript could not be loaded, such as one deleted on another device. */
+export function describeUnavailableJob(title: string, error: unknown): JobDescription {
+  const message = describeError(error);
+  return {
+    stage: "failed",
+    title,
+    label: "Not available",
+    message,
+    progress: null,
+    canRetry: false,
   };
 }
 

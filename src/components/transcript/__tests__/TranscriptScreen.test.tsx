@@ -47,7 +47,8 @@ async function openScreen(overrides: Partial<Transcript>) {
     pause: jest.fn(),
     release: jest.fn(),
   }));
-  const media = { createPlayer } as unknown as MediaServices;
+  const shareFile = jest.fn();
+  const media = { createPlayer, shareSheet: { shareFile } } as unknown as MediaServices;
   const fetch = createFakeFetch({
     "GET /transcripts": () => ({ items: [] }),
     "GET /transcripts/t1": () => createTestTranscript(overrides),
@@ -63,7 +64,7 @@ async function openScreen(overrides: Partial<Transcript>) {
   await screen.findAllByTestId("segment");
   await act(() => jest.advanceTimersByTimeAsync(1000));
   const reportStatus: ReportStatus = (update) => act(() => createPlayer.mock.lastCall?.[1](update));
-  return { reportStatus };
+  return { reportStatus, shareFile };
 }
 
 function runRowAction(text: RegExp, actionName: string): void {
@@ -118,4 +119,24 @@ test("a transcript with no media has no player, and a tap edits the line", async
   fireEvent.press(screen.getByLabelText(/Let us start/));
   expect(screen.queryByLabelText("Play")).toBeNull();
   expect(screen.getByLabelText("Text at 00:08")).toBeTruthy();
+});
+
+test("Replace moves on when the replacement contains the query", async () => {
+  await openScreen({ segments: createTestSegments([["A", "Ann met Ann."]]) });
+  fireEvent.press(screen.getByRole("button", { name: "Find" }));
+  fireEvent.changeText(screen.getByLabelText("Find"), "Ann");
+  fireEvent.press(screen.getByRole("checkbox", { name: /Replace/ }));
+  fireEvent.changeText(screen.getByLabelText("Replace with"), "Anne");
+  fireEvent.press(screen.getByRole("button", { name: "Replace" }));
+  fireEvent.press(screen.getByRole("button", { name: "Replace" }));
+  expect(screen.getByLabelText(/Anne met Anne\.$/)).toBeTruthy();
+});
+
+test("nothing is exported if the unsaved edits cannot be saved", async () => {
+  const { shareFile } = await openScreen({});
+  runRowAction(/Let us start/, "bookmark");
+  fireEvent.press(screen.getByLabelText("Export"));
+  fireEvent.press(screen.getByText("Text (TXT)"));
+  expect(await screen.findByText(/nothing was exported/)).toBeTruthy();
+  expect(shareFile).not.toHaveBeenCalled();
 });

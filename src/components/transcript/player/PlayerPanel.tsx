@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Touchable } from "@/components/ui/Touchable";
 
@@ -13,8 +12,6 @@ import { useEditorContext } from "../EditorContext";
 import { PlayButton } from "./PlayButton";
 import { Scrubber } from "./Scrubber";
 import { VideoPane } from "./VideoPane";
-
-const SKIP_SECONDS = SKIP_MS / 1000;
 
 type Props = { color: string; isSideBySide: boolean };
 
@@ -70,16 +67,13 @@ function SkipButton({ offsetMs, color }: { offsetMs: number; color: string }): R
   const { playback } = useEditorContext();
   const isBackward = offsetMs < 0;
   return (
-    <Touchable
-      aria-label={`Skip ${isBackward ? "back" : "forward"} ${SKIP_SECONDS} seconds`}
-      style={styles.skipButton}
+    <IconButton
+      icon={isBackward ? "undo" : "redo"}
+      label={`Skip ${isBackward ? "back" : "forward"} ${SKIP_MS / 1000} seconds`}
+      color={color}
+      size={22}
       onPress={() => playback.skipBy(offsetMs)}
-    >
-      <Icon name={isBackward ? "undo" : "redo"} color={color} size={26} />
-      <AppText color={color} allowFontScaling={false} style={styles.skipSeconds}>
-        {SKIP_SECONDS}
-      </AppText>
-    </Touchable>
+    />
   );
 }
 
@@ -93,19 +87,12 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   speedButton: {
-    width: MIN_TOUCH_TARGET + spacing.lg,
+    minWidth: MIN_TOUCH_TARGET + spacing.lg,
     minHeight: MIN_TOUCH_TARGET,
     marginRight: -spacing.lg,
     paddingLeft: spacing.lg,
     justifyContent: "center",
   },
-  skipButton: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  skipSeconds: { position: "absolute", paddingTop: 2, fontSize: 9, fontWeight: "700" },
   failure: { gap: spacing.sm, paddingLeft: spacing.screen, paddingBottom: spacing.md },
   failureText: { flex: 1 },
   retryButton: { maxWidth: "40%", minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.md },

@@ -77,5 +77,5 @@ export function TitleSheet({ onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { marginTop: -spacing.xs, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  summary: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
 });

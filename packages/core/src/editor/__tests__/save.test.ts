@@ -145,3 +145,10 @@ test("reload replaces the edits with the newer revision", async () => {
     unsavedChangeCount: 0,
   });
 });
+
+test("saves pasted text without the characters that the server refuses", async () => {
+  const { editor, server } = createEditorHarness();
+  editor.setText("s1", "a\0b\ud83d 😀");
+  await editor.save();
+  expect(getTexts(server.transcript)[1]).toBe("ab 😀");
+});

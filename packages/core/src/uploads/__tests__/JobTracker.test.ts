@@ -31,7 +31,7 @@ test.each(["ready", "failed"] as const)(
     server.status = status;
     await Promise.all([tracker.pollJobs(), tracker.pollJobs()]);
     await tracker.pollJobs();
-    expect(listener.mock.calls).toEqual([[expect.objectContaining({ id: "t1", status })]]);
+    expect(listener.mock.calls).toEqual([["t1", expect.objectContaining({ status })]]);
     expect(tracker.hasPendingJobs()).toBe(false);
   },
 );
@@ -44,11 +44,11 @@ test("reports a watched job that finished before the first poll", async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test("stops watching a deleted job and reports nothing", async () => {
+test("reports a deleted job with no transcript and stops polling", async () => {
   const { server, tracker, listener } = createTracker();
   await tracker.pollJobs();
   server.status = "deleted";
   await tracker.pollJobs();
-  expect(listener).not.toHaveBeenCalled();
+  expect(listener.mock.calls).toEqual([["t1", null]]);
   expect(tracker.hasPendingJobs()).toBe(false);
 });

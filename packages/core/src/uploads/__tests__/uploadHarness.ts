@@ -86,7 +86,7 @@ export function createUploadHarness(content: Buffer, faults: Fault[] = []) {
     account,
     restartApp,
     getManager: () => manager,
-    getUploads: () => manager.store.getState().uploads,
+    getUploads: () => manager.list.getUploads(),
     async startUpload(): Promise<string> {
       await restartApp();
       return manager.addUpload(file, { language: "en", expectedSpeakerCount: null });
