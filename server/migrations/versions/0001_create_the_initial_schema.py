@@ -9,7 +9,6 @@ down_revision = None
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "pending_media_deletions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -62,6 +61,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("folded_title", sa.Text(), nullable=False),
+        sa.Column("folded_captions", sa.Text(), server_default="", nullable=False),
         sa.Column(
             "source",
             sa.Enum(
@@ -178,14 +178,6 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("transcript_id", "id", name=op.f("pk_segments")),
     )
-    op.create_index(
-        op.f("ix_segments_folded_text"),
-        "segments",
-        ["folded_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"folded_text": "gin_trgm_ops"},
-    )
     op.create_table(
         "speakers",
         sa.Column("transcript_id", sa.Uuid(), nullable=False),
@@ -216,16 +208,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("transcript_id", name=op.f("uq_uploads_transcript_id")),
     )
 
+    # Uncompressed storage: a search would otherwise spend most of its time decompressing.
+    op.execute("ALTER TABLE transcripts ALTER folded_captions SET STORAGE EXTERNAL")
+
 
 def downgrade() -> None:
     op.drop_table("uploads")
     op.drop_table("speakers")
-    op.drop_index(
-        op.f("ix_segments_folded_text"),
-        table_name="segments",
-        postgresql_using="gin",
-        postgresql_ops={"folded_text": "gin_trgm_ops"},
-    )
     op.drop_table("segments")
     op.drop_index(op.f("ix_jobs_transcript_id"), table_name="jobs")
     op.drop_table("jobs")

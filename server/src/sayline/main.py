@@ -1,5 +1,7 @@
 """The API's entry point: `uvicorn --factory sayline.main:create_production_app`."""
 
+import gc
+
 from fastapi import FastAPI
 
 from sayline.app import create_app
@@ -16,4 +18,7 @@ def create_production_app() -> FastAPI:
     transcriber = create_transcriber(
         settings.models_directory, file_thread_count=settings.file_thread_count
     )
-    return create_app(settings, transcriber, create_synthesizer(), create_mailer(settings))
+    app = create_app(settings, transcriber, create_synthesizer(), create_mailer(settings))
+    # Full collections otherwise traverse every imported object, and pause all requests meanwhile.
+    gc.freeze()
+    return app

@@ -59,6 +59,7 @@ class Settings(BaseSettings):
     rate_limit_reset_per_address: RateLimit = "60/hour"
     rate_limit_reset_per_email: RateLimit = "5/hour"
     rate_limit_transcripts_per_user: RateLimit = "600/hour"
+    rate_limit_session_writes_per_user: RateLimit = "1200/minute"
     rate_limit_exports_per_user: RateLimit = "120/minute"
     rate_limit_synthesis_per_user: RateLimit = "240/minute"
 

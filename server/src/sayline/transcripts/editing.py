@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import ARRAY, Uuid, any_, delete, insert, literal, select, update
+from sqlalchemy import ARRAY, Uuid, any_, delete, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
 from sayline.errors import ConflictError, InvalidRequestError, NotFoundError
@@ -54,6 +54,7 @@ def save_transcript(
         replace_speakers(session, transcript_id, body.speakers)
         replace_segments(session, transcript_id, body.segments)
         transcript.title = body.title
+        transcript.folded_captions = join_folded_text(session, transcript_id)
         transcript.revision += 1
         transcript.last_save_id = body.save_id
         session.flush()
@@ -99,7 +100,7 @@ def replace_speakers(
 def replace_segments(
     session: Session, transcript_id: uuid.UUID, segments: Sequence[schemas.SegmentInput]
 ) -> None:
-    """Write only the rows that differ, because each write also updates the search index."""
+    """Write only the rows that differ: most saves change a few of thousands."""
     tie_counts = Counter[tuple[int, int]]()
     new_rows = set[tuple[Any, ...]]()
     for segment in segments:
@@ -123,6 +124,11 @@ def replace_segments(
         row.update(transcript_id=transcript_id, folded_text=fold_text(row["text"]))
     if missing_rows:
         session.execute(insert(Segment), missing_rows)
+
+
+def join_folded_text(session: Session, transcript_id: uuid.UUID) -> str:
+    lines = func.aggregate_strings(Segment.folded_text + "\n", "")
+    return session.scalar(select(lines).where(Segment.transcript_id == transcript_id)) or ""
 
 
 def rename_speaker(

@@ -50,12 +50,6 @@ class Segment(Base):
     __tablename__ = "segments"
     __table_args__ = (
         CheckConstraint("0 <= start_ms AND start_ms <= end_ms", name="times_ordered"),
-        Index(
-            None,
-            "folded_text",
-            postgresql_using="gin",
-            postgresql_ops={"folded_text": "gin_trgm_ops"},
-        ),
     )
 
     transcript_id: Mapped[uuid.UUID] = mapped_column(
@@ -90,6 +84,8 @@ class Transcript(Base):
     user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
     title: Mapped[str]
     folded_title: Mapped[str]
+    folded_captions: Mapped[str] = mapped_column(server_default="", deferred=True)
+    """The `folded_text` of all segments, one per line, so that a search reads one row."""
     source: Mapped[TranscriptSource]
     language: Mapped[str]
     status: Mapped[TranscriptStatus] = mapped_column(index=True)

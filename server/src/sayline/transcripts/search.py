@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from typing import Annotated, Any
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, exists, select, true
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from sayline.schemas import Schema, Text
 from sayline.transcripts import schemas
@@ -49,11 +49,8 @@ def list_transcripts(
     folded_query = fold_text(query.q)
     if folded_query:
         statement = statement.where(
-            Transcript.folded_title.contains(folded_query, autoescape=True)
-            | exists().where(
-                Segment.transcript_id == Transcript.id,
-                Segment.folded_text.contains(folded_query, autoescape=True),
-            )
+            contains_text(Transcript.folded_title, folded_query)
+            | contains_text(Transcript.folded_captions, folded_query)
         )
     rows = session.execute(
         statement.order_by(*SORT_ORDERS[query.sort]).offset(query.offset).limit(query.limit + 1)
@@ -75,6 +72,12 @@ def list_transcripts(
     )
 
 
+def contains_text(column: InstrumentedAttribute[str], text: str) -> ColumnElement[bool]:
+    # A strpos scan of one user's text is faster than LIKE. For common phrases it also beats a
+    # trigram index, whose cost grows with the text of all users.
+    return func.strpos(column, text) > 0
+
+
 def find_matches(
     session: Session, transcript_ids: Sequence[uuid.UUID], folded_query: str
 ) -> dict[uuid.UUID, schemas.SearchMatch | None]:
@@ -82,7 +85,7 @@ def find_matches(
         select(Segment.text, Segment.start_ms)
         .where(
             Segment.transcript_id == Transcript.id,
-            Segment.folded_text.contains(folded_query, autoescape=True),
+            contains_text(Segment.folded_text, folded_query),
         )
         .order_by(*SEGMENT_ORDER)
         .limit(1)

@@ -4,13 +4,13 @@ import uuid
 from collections.abc import Sequence
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sayline.errors import NotFoundError
 from sayline.transcripts import schemas
-from sayline.transcripts.models import TYPED_SPEAKER_KEY, Segment, Speaker
+from sayline.transcripts.models import TYPED_SPEAKER_KEY, Segment, Speaker, Transcript
 
 SEGMENT_ORDER = (Segment.start_ms, Segment.end_ms, Segment.tie_index)
 
@@ -48,6 +48,13 @@ def add_segments(session: Session, transcript_id: uuid.UUID, segments: Sequence[
             ).scalar_one()
         session.add(segment)
     session.flush()
+    new_lines = "".join(f"{segment.folded_text}\n" for segment in segments)
+    session.execute(
+        update(Transcript)
+        .where(Transcript.id == transcript_id)
+        .values(folded_captions=Transcript.folded_captions + new_lines)
+        .execution_options(synchronize_session=False)
+    )
 
 
 def load_segments(session: Session, transcript_id: uuid.UUID) -> list[schemas.Segment]:
