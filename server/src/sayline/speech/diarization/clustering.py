@@ -91,7 +91,7 @@ def _find_best_path(scores: NDArray[np.float64], change_costs: NDArray[np.float6
     for index in range(1, len(scores)):
         previous = totals[index - 1]
         totals[index] += np.maximum(previous, previous.max() - change_costs[index])
-    labels = totals.argmax(axis=1)
+    labels: Labels = totals.argmax(axis=1)
     for index in range(len(scores) - 1, 0, -1):
         previous = totals[index - 1]
         if previous[labels[index]] >= previous[labels[index - 1]] - change_costs[index]:

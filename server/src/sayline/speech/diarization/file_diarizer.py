@@ -8,17 +8,17 @@ from string import ascii_uppercase
 
 import numpy as np
 
-from sayline.speech.audio import SAMPLE_RATE, Samples
+from sayline.speech.audio import SAMPLE_RATE
 from sayline.speech.diarization.change_points import locate_change
 from sayline.speech.diarization.clustering import EmbeddedWindows, cluster_windows
 from sayline.speech.diarization.embeddings import Embeddings, normalize_rows
 from sayline.speech.diarization.encoder import WINDOW_SAMPLES, SpeakerEncoder
+from sayline.speech.recognition import SampleReader
 
 BATCH_SIZE = 12
 EMBEDDING_END_PROGRESS = 0.9
 
 SampleRange = tuple[int, int]
-SampleReader = Callable[[int, int], Samples]
 
 
 @dataclass(frozen=True)

@@ -1,23 +1,32 @@
 """Detects speaker changes inside the open clip of a live stream."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 import numpy as np
-from numpy.typing import NDArray
 
-from sayline.speech.audio import SAMPLE_RATE, Samples
+from sayline.speech.audio import SAMPLE_RATE
 from sayline.speech.diarization.change_points import locate_change
-from sayline.speech.diarization.embeddings import Embeddings, correct_similarity, normalize_rows
+from sayline.speech.diarization.embeddings import correct_similarity, normalize_rows
 from sayline.speech.diarization.encoder import WINDOW_SAMPLES, SpeakerEncoder
-from sayline.speech.diarization.file_diarizer import SampleRange, SampleReader
+from sayline.speech.diarization.file_diarizer import SampleRange
+from sayline.speech.recognition import SampleReader
 from sayline.speech.segmenter import REGION_GAP_SAMPLES, Clip
 from sayline.speech.transcriber import SpeakerEmbedding
 
 HOP_SAMPLES = WINDOW_SAMPLES // 2
+MAX_CACHED_WINDOW_COUNT = 128
 MIN_TURN_SECONDS = 0.4
 # A wrong cut at a pause costs little; a wrong cut inside speech can damage a word.
 CHANGE_SIMILARITY_AT_PAUSE = 0.86
 CHANGE_SIMILARITY_IN_SPEECH = 0.8
+
+
+@dataclass(frozen=True)
+class Window:
+    start_sample: int
+    end_sample: int
+    embedding: SpeakerEmbedding
 
 
 class SpeakerTracker:
@@ -29,89 +38,91 @@ class SpeakerTracker:
     def __init__(self, encoder: SpeakerEncoder) -> None:
         self._encoder = encoder
         self._embeddings: dict[SampleRange, SpeakerEmbedding] = {}
+        self._examined_range: SampleRange = (0, 0)
 
     def find_change(self, clip: Clip, read_samples: SampleReader) -> int | None:
-        """Return the offset of a speaker change in `clip`. Call it whenever the clip grows."""
-        windows = _list_windows(clip, is_open=True)
-        embeddings = self._embed_windows(windows, read_samples)
-        candidates = [_score_split(windows, embeddings, index) for index in range(1, len(windows))]
-        if max(candidates, default=0) <= 0:
-            return None
-        index = 1 + int(np.argmax(candidates))
-        previous_end, (start, end) = windows[index - 1][1], windows[index]
-        if previous_end < start:
-            return (previous_end + start) // 2
-        before, after = _split_windows(windows, index)
-        centroids = normalize_rows(np.array([embeddings[side].sum(0) for side in (before, after)]))
-        search_start = max(clip.start_sample, start - WINDOW_SAMPLES)
-        samples = read_samples(search_start, end)
-        return search_start + locate_change(self._encoder, samples, *centroids)
+        """Return the offset of the first speaker change in `clip`. Call it as the clip grows."""
+        windows: list[Window] = []
+        # Adding one window at a time makes the result independent of the stream's chunk size.
+        for sample_range in _list_window_ranges(clip, is_open=True):
+            windows.append(self._embed_window(sample_range, read_samples))
+            start, end = windows[0].start_sample, windows[-1].end_sample
+            if start == self._examined_range[0] and end <= self._examined_range[1]:
+                continue
+            scores = [_score_split(windows, index) for index in range(len(windows))]
+            if max(scores) > 0:
+                return self._locate_split(windows, int(np.argmax(scores)), read_samples)
+            self._examined_range = (start, end)
+        return None
 
     def embed_speech(self, clip: Clip, read_samples: SampleReader) -> SpeakerEmbedding | None:
         """Return the mean embedding of a clip that has ended, or None if it has no speech."""
-        windows = _list_windows(clip, is_open=False)
-        if not windows:
-            return None
-        embedding = normalize_rows(self._embed_windows(windows, read_samples).sum(axis=0))
-        return embedding
+        ranges = _list_window_ranges(clip, is_open=False)
+        windows = [self._embed_window(sample_range, read_samples) for sample_range in ranges]
+        return _average_windows(windows) if windows else None
 
-    def _embed_windows(
-        self, windows: Sequence[SampleRange], read_samples: SampleReader
-    ) -> Embeddings:
-        """Return the embeddings of `windows`, each scaled by the seconds of speech that it adds."""
-        if not windows:
-            return np.zeros((0, 0), np.float32)
-        cached = {w: e for w, e in self._embeddings.items() if w[0] >= windows[0][0]}
-        if missing := [window for window in windows if window not in cached]:
-            computed = self._encoder.embed_windows([read_samples(*window) for window in missing])
-            cached.update(zip(missing, computed, strict=True))
-        self._embeddings = cached
-        weights = [(end - start) / SAMPLE_RATE for start, end in windows]
-        return np.array([cached[w] * weight for w, weight in zip(windows, weights, strict=True)])
+    def _embed_window(self, sample_range: SampleRange, read_samples: SampleReader) -> Window:
+        if sample_range not in self._embeddings:
+            if len(self._embeddings) == MAX_CACHED_WINDOW_COUNT:
+                del self._embeddings[min(self._embeddings)]
+            (embedding,) = self._encoder.embed_windows([read_samples(*sample_range)])
+            self._embeddings[sample_range] = embedding
+        return Window(*sample_range, self._embeddings[sample_range])
 
-    def find_speaker_change(self, clip: Samples, start_sample: int) -> int | None:
-        return None
-
-    def embed_clip(self, clip: Samples, start_sample: int) -> SpeakerEmbedding | None:
-        return self._encoder.embed_windows([clip[:WINDOW_SAMPLES]])[0]
+    def _locate_split(
+        self, windows: Sequence[Window], index: int, read_samples: SampleReader
+    ) -> int:
+        previous, window = windows[index - 1], windows[index]
+        if previous.end_sample < window.start_sample:
+            return (previous.end_sample + window.start_sample) // 2
+        start = max(windows[0].start_sample, window.start_sample - WINDOW_SAMPLES)
+        centroids = map(_average_windows, _split_windows(windows, index))
+        samples = read_samples(start, window.end_sample)
+        return start + locate_change(self._encoder, samples, *centroids)
 
 
-def _list_windows(clip: Clip, *, is_open: bool) -> list[SampleRange]:
+def _list_window_ranges(clip: Clip, *, is_open: bool) -> list[SampleRange]:
     """Return half-overlapping windows inside each speech region, in time order."""
-    windows = []
+    ranges = []
     for start, end in clip.find_speech_regions():
         starts = range(start, end - WINDOW_SAMPLES + 1, HOP_SAMPLES)
-        windows += [(offset, offset + WINDOW_SAMPLES) for offset in starts]
+        ranges += [(offset, offset + WINDOW_SAMPLES) for offset in starts]
         has_ended = not is_open or clip.end_sample - end >= REGION_GAP_SAMPLES
-        has_remainder = not starts or end - windows[-1][1] >= HOP_SAMPLES // 2
+        has_remainder = not starts or end - ranges[-1][1] >= HOP_SAMPLES // 2
         if has_ended and has_remainder:
-            windows.append((max(start, end - WINDOW_SAMPLES), end))
-    return windows
+            ranges.append((max(start, end - WINDOW_SAMPLES), end))
+    return ranges
 
 
 def _split_windows(
-    windows: Sequence[SampleRange], index: int
-) -> tuple[NDArray[np.intp], NDArray[np.intp]]:
-    """Return the indexes of the windows that end before, and start with, window `index`."""
-    ends = np.array(windows)[:, 1]
-    return np.flatnonzero(ends <= windows[index][0]), np.arange(index, len(windows))
+    windows: Sequence[Window], index: int
+) -> tuple[Sequence[Window], Sequence[Window]]:
+    """Return the windows that end before window `index` starts, and those from `index` on."""
+    split_sample = windows[index].start_sample
+    return [window for window in windows if window.end_sample <= split_sample], windows[index:]
 
 
-def _measure_seconds(windows: Sequence[SampleRange], indexes: NDArray[np.intp]) -> float:
-    """Return the length of the union of the windows at `indexes`."""
-    starts, ends = np.array(windows)[indexes].T
-    return float((ends - np.maximum(starts, [0, *ends[:-1]])).sum() / SAMPLE_RATE)
+def _average_windows(windows: Sequence[Window]) -> SpeakerEmbedding:
+    weighted = [window.embedding * (window.end_sample - window.start_sample) for window in windows]
+    return normalize_rows(np.sum(weighted, axis=0))
 
 
-def _score_split(windows: Sequence[SampleRange], embeddings: Embeddings, index: int) -> float:
+def _measure_seconds(windows: Sequence[Window]) -> float:
+    """Return the length of the union of `windows`."""
+    sample_count = previous_end = 0
+    for window in windows:
+        sample_count += window.end_sample - max(window.start_sample, previous_end)
+        previous_end = window.end_sample
+    return sample_count / SAMPLE_RATE
+
+
+def _score_split(windows: Sequence[Window], index: int) -> float:
     """Return a positive number if the voice differs before and after the start of a window."""
-    sides = _split_windows(windows, index)
-    if len(sides[0]) == 0:
-        return 0
-    seconds = [_measure_seconds(windows, side) for side in sides]
+    before, after = _split_windows(windows, index)
+    seconds = _measure_seconds(before), _measure_seconds(after)
     if min(seconds) < MIN_TURN_SECONDS:
         return 0
-    before, after = (normalize_rows(embeddings[side].sum(axis=0)) for side in sides)
-    is_at_pause = windows[index - 1][1] < windows[index][0]
+    is_at_pause = windows[index - 1].end_sample < windows[index].start_sample
     threshold = CHANGE_SIMILARITY_AT_PAUSE if is_at_pause else CHANGE_SIMILARITY_IN_SPEECH
-    return threshold - float(correct_similarity(before @ after, *seconds))
+    cosine = _average_windows(before) @ _average_windows(after)
+    return threshold - float(correct_similarity(cosine, *seconds))

@@ -31,12 +31,6 @@ class LibraryRecognizer:
         self._semaphore = Semaphore(MAX_INSTANCE_COUNT)
         self._idle_instances = [self._load_instance()]
 
-    def recognize_clips(
-        self, clips: Sequence[Samples], vocabulary: Sequence[str] = ()
-    ) -> Sequence[Recognition]:
-        texts = (self._decode_text(clip) for clip in clips)
-        return [Recognition(apply_phonetic_match(text, vocabulary)) for text in texts]
-
     def recognize_clip(self, clip: Samples, vocabulary: Sequence[str] = ()) -> Recognition:
         return Recognition(apply_phonetic_match(self._decode_text(clip), vocabulary))
 

@@ -3,21 +3,26 @@
 from itertools import pairwise
 
 import numpy as np
+from scipy.ndimage import uniform_filter1d
 
 from sayline.speech.audio import SAMPLES_PER_MS, Samples
 
-SILENCE_AMPLITUDE = 0.003
+# Pico's weakest consonants are near -50 dBFS; the noise in its pauses stays under -55 dBFS.
+SILENCE_POWER = 10 ** (-54 / 10)
+POWER_WINDOW_SAMPLES = 50 * SAMPLES_PER_MS
 # Shorter silences are stop closures, which Pico scales itself.
-MIN_PAUSE_SAMPLES = 170 * SAMPLES_PER_MS
-EDGE_SAMPLES = 100 * SAMPLES_PER_MS
+MIN_PAUSE_SAMPLES = 120 * SAMPLES_PER_MS
+EDGE_SAMPLES = 80 * SAMPLES_PER_MS
 
 
 def scale_pauses(samples: Samples, speed: float) -> Samples:
     """Divide each pause by `speed`, and leave `EDGE_SAMPLES / speed` of silence at both ends.
 
-    `samples` must hold at least one value above `SILENCE_AMPLITUDE`.
+    The result is empty if nothing in `samples` is audible.
     """
-    audible = np.flatnonzero(np.abs(samples) > SILENCE_AMPLITUDE)
+    audible = np.flatnonzero(uniform_filter1d(samples**2, POWER_WINDOW_SAMPLES) > SILENCE_POWER)
+    if len(audible) == 0:
+        return samples[:0]
     phrases = np.split(audible, np.flatnonzero(np.diff(audible) >= MIN_PAUSE_SAMPLES) + 1)
     pause_lengths = [following[0] - phrase[-1] for phrase, following in pairwise(phrases)]
 

@@ -9,7 +9,7 @@ import numpy as np
 
 from sayline.speech.audio import Samples, decode_pcm
 from sayline.speech.synthesis.normalization import normalize_text
-from sayline.speech.synthesis.pauses import SILENCE_AMPLITUDE, scale_pauses
+from sayline.speech.synthesis.pauses import scale_pauses
 from sayline.speech.synthesizer import SynthesisError, Voice
 
 VOICES = (
@@ -38,10 +38,10 @@ class PicoSynthesizer:
 
     def synthesize_speech(self, text: str, voice: Voice, speed: float) -> Samples:
         samples = self._run_pico(normalize_text(text, voice.language), voice, speed)
-        peak = np.abs(samples).max(initial=0)
-        if peak <= SILENCE_AMPLITUDE:
+        samples = scale_pauses(samples, speed)
+        if len(samples) == 0:
             raise SynthesisError(f"Pico returned no audible samples for voice {voice.id}.")
-        return scale_pauses(samples, speed) * np.float32(OUTPUT_PEAK / peak)
+        return samples * np.float32(OUTPUT_PEAK / np.abs(samples).max())
 
     def _run_pico(self, text: str, voice: Voice, speed: float) -> Samples:
         try:
