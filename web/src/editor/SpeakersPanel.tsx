@@ -9,6 +9,7 @@ import { formatTime } from "@sayline/core/format";
 import { useState } from "react";
 import { FaCompressAlt, FaPen } from "react-icons/fa";
 
+import { focusMain } from "../shell/Main";
 import { IconButton } from "../ui/IconButton";
 import { Menu } from "../ui/Menu";
 import { Panel } from "./Panel";
@@ -24,6 +25,11 @@ export function SpeakersPanel() {
   const [renamedSpeaker, setRenamedSpeaker] = useState<SpeakerSummary | null>(null);
   const spokenSpeakers = speakers.filter(({ key }) => key !== TYPED_SPEAKER_KEY);
   if (speakers.length === 0) return null;
+
+  function mergeSpeakers(source: SpeakerSummary, target: SpeakerSummary) {
+    editor.mergeSpeakers(source.key, target.key);
+    focusMain();
+  }
 
   return (
     <Panel title="Speakers">
@@ -44,7 +50,7 @@ export function SpeakersPanel() {
                   .filter((other) => other !== speaker)
                   .map((other) => ({
                     label: `Merge into ${other.label}`,
-                    onSelect: () => editor.mergeSpeakers(speaker.key, other.key),
+                    onSelect: () => mergeSpeakers(speaker, other),
                   }))}
                 renderTrigger={(triggerProps) => (
                   <IconButton

@@ -13,7 +13,7 @@ import { Spinner } from "../ui/Spinner";
 import styles from "./ExportDialog.module.css";
 
 interface ExportDialogProps {
-  transcripts: readonly TranscriptSummary[];
+  transcripts: readonly Omit<TranscriptSummary, "match">[];
   editor?: TranscriptEditor;
   onClose: () => void;
 }
