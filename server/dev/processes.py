@@ -9,7 +9,8 @@ from typing import TypeVar
 import psutil
 
 LOOPBACK_ADDRESS = "127.0.0.1"
-POLL_INTERVAL_SECONDS = 0.05
+MIN_POLL_INTERVAL_SECONDS = 0.02
+MAX_POLL_INTERVAL_SECONDS = 1
 
 Result = TypeVar("Result")
 
@@ -27,10 +28,13 @@ def is_listening(port: int) -> bool:
 def wait_until(condition: Callable[[], Result | None], timeout_seconds: float = 90) -> Result:
     """Poll `condition` and return its first truthy result."""
     deadline = time.monotonic() + timeout_seconds
+    interval_seconds = MIN_POLL_INTERVAL_SECONDS
     while not (result := condition()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"The condition was not met within {timeout_seconds} s")
-        time.sleep(POLL_INTERVAL_SECONDS)
+        time.sleep(interval_seconds)
+        # Frequent polling would take the CPU from the low-priority workers being waited for.
+        interval_seconds = min(interval_seconds * 1.3, MAX_POLL_INTERVAL_SECONDS)
     return result
 
 

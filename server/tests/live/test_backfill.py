@@ -2,11 +2,11 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from dev.processes import wait_until
 from sayline.media.limits import MAX_DURATION_SAMPLES
 from sayline.transcripts.models import TranscriptSource
 from tests.support.fake_transcriber import make_sentence, make_silence, make_words
 from tests.support.live import count_samples, get_ranges, get_texts
-from tests.support.waiting import wait_until
 
 
 def test_speech_that_is_open_when_the_socket_drops_stays_uncovered(live):
@@ -122,3 +122,9 @@ def test_a_file_cannot_be_backfilled(client, insert_transcript):
     response = client.post(f"/transcripts/{transcript_id}/backfill?sampleOffset=0", content=b"\0\0")
 
     assert response.json()["code"] == "not_live_session"
+
+
+def test_backfill_past_the_rate_limit_is_refused(live, settings):
+    settings.rate_limit_session_writes_per_user = "1/hour"
+
+    assert [live.post_backfill(make_words(1)).status_code for _ in range(2)] == [200, 429]

@@ -1,10 +1,7 @@
 import uuid
-from datetime import timedelta
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 
-from sayline.database import get_current_time
-from sayline.live.finish import finish_idle_sessions
 from sayline.speech.audio import SAMPLE_RATE
 from sayline.transcripts.models import Transcript
 from tests.support.fake_transcriber import SECOND_VOICE_WORD, make_sentence, make_words
@@ -87,14 +84,11 @@ def test_late_backfill_inside_a_merged_segment_follows_that_segment(client, live
     assert (late["text"], late["startMs"], late["endMs"]) == ("w2", 10_000, 10_000)
 
 
-def test_only_sessions_idle_for_a_day_are_finished(client, live, session_factory):
+def test_only_sessions_idle_for_a_day_are_finished(client, live, worker):
     active = LiveSession(client)
-    with session_factory() as session:
-        idle_since = get_current_time() - timedelta(hours=25)
-        session.execute(
-            update(Transcript).filter_by(id=live.id).values(last_activity_at=idle_since)
-        )
+    worker.set_idle_time(live.id, hours=25)
+    worker.set_idle_time(active.id, hours=23)
 
-        finish_idle_sessions(session)
+    worker.clean_up_data()
 
     assert [item.get_transcript()["status"] for item in (live, active)] == ["ready", "recording"]

@@ -8,7 +8,6 @@ from sayline.settings import Settings
 
 JOB_QUEUE = "jobs"
 JOB_TASK = "run_next_job"
-MESSAGE_LIFETIME_SECONDS = 60
 PUBLISH_TIMEOUT_SECONDS = 2
 
 logger = structlog.get_logger()
@@ -42,8 +41,6 @@ class JobQueue:
         """Call after the job is committed. The periodic recovery task replaces a lost message."""
         try:
             with self._celery.connection_for_write() as connection:
-                self._celery.send_task(
-                    JOB_TASK, connection=connection, expires=MESSAGE_LIFETIME_SECONDS, retry=False
-                )
+                self._celery.send_task(JOB_TASK, connection=connection, retry=False)
         except OperationalError:
             logger.warning("job_queue_unreachable")

@@ -1,10 +1,13 @@
-"""Adding, failing and retrying jobs. Callers hold the lock on the transcript's row."""
+"""Adding, failing and retrying jobs, under the lock on the transcript's row."""
 
 import uuid
+from collections.abc import Sequence
+from datetime import timedelta
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import Session
 
+from sayline.database import get_current_time
 from sayline.errors import ConflictError
 from sayline.jobs.failures import FAILURE_MESSAGES, FailureCause
 from sayline.jobs.models import Job
@@ -13,6 +16,17 @@ from sayline.transcripts.models import Transcript, TranscriptStatus
 
 class RetryNotAllowedError(ConflictError):
     code = "retry_not_allowed"
+
+
+def lock_idle_transcripts(
+    session: Session, condition: ColumnElement[bool], idle_time: timedelta
+) -> Sequence[Transcript]:
+    """Skips locked rows: they are in use, or another periodic task has them."""
+    return session.scalars(
+        select(Transcript)
+        .where(condition, Transcript.last_activity_at < get_current_time() - idle_time)
+        .with_for_update(key_share=True, skip_locked=True, of=Transcript)
+    ).all()
 
 
 def has_waiting_job(session: Session, transcript_id: uuid.UUID) -> bool:

@@ -5,12 +5,13 @@ import os
 from collections.abc import Callable
 
 from celery import Celery, signals
+from sqlalchemy.orm import Session
 
 from sayline.database import create_database_engine, create_session_factory
 from sayline.jobs.queue import JOB_TASK, JobQueue, create_celery
 from sayline.jobs.recovery import release_expired_leases, wake_workers
 from sayline.jobs.runner import JobRunner
-from sayline.live.finish import finish_idle_sessions
+from sayline.live.finish import finish_idle_sessions, retry_playback_copies
 from sayline.logs import configure_logging
 from sayline.media.purge import purge_deleted_accounts, purge_deleted_transcripts
 from sayline.media.storage import MediaStorage
@@ -20,7 +21,7 @@ from sayline.uploads.service import expire_idle_uploads
 
 MAINTENANCE_QUEUE = "maintenance"
 PERIODIC_TASK_INTERVAL_SECONDS = {"recover_jobs": 10, "clean_up_data": 60}
-WORKER_NICENESS = 10
+JOB_NICENESS = 10
 
 
 def create_worker_app(settings: Settings, create_transcriber: Callable[[], Transcriber]) -> Celery:
@@ -48,10 +49,10 @@ def create_worker_app(settings: Settings, create_transcriber: Callable[[], Trans
         worker_prefetch_multiplier=1,
     )
     signals.setup_logging.connect(lambda **_: configure_logging(settings), weak=False)
-    signals.worker_process_init.connect(lambda **_: os.nice(WORKER_NICENESS), weak=False)
 
     @celery.task(name=JOB_TASK, shared=False)
     def run_next_job() -> None:
+        lower_cpu_priority()
         if runner.run_next_job():
             job_queue.wake_worker()
 
@@ -62,11 +63,22 @@ def create_worker_app(settings: Settings, create_transcriber: Callable[[], Trans
             wake_workers(session, job_queue)
 
     @celery.task(name="clean_up_data", shared=False)
-    def clean_up_data() -> None:
+    def run_cleanup() -> None:
         with session_factory() as session:
-            purge_deleted_accounts(session, storage)
-            purge_deleted_transcripts(session, storage)
-            expire_idle_uploads(session, storage)
-            finish_idle_sessions(session)
+            clean_up_data(session, storage)
 
     return celery
+
+
+@functools.cache
+def lower_cpu_priority() -> None:
+    """Runs once in each process that takes jobs. Periodic tasks keep the normal priority."""
+    os.nice(JOB_NICENESS)
+
+
+def clean_up_data(session: Session, storage: MediaStorage) -> None:
+    purge_deleted_accounts(session, storage)
+    purge_deleted_transcripts(session, storage)
+    expire_idle_uploads(session, storage)
+    finish_idle_sessions(session)
+    retry_playback_copies(session)

@@ -6,7 +6,7 @@ from typing import Annotated
 from fastapi import Depends
 
 from sayline.accounts.authentication import CurrentUserId
-from sayline.dependencies import SessionFactoryDep, depend_on_state
+from sayline.dependencies import RateLimiterDep, SessionFactoryDep, SettingsDep, depend_on_state
 from sayline.jobs.dependencies import JobQueueDep
 from sayline.live.scheduler import LiveScheduler
 from sayline.live.store import SessionStore
@@ -26,9 +26,14 @@ async def get_store_factory(
 StoreFactoryDep = Annotated[StoreFactory, Depends(get_store_factory)]
 
 
-async def get_session_store(
-    create_store: StoreFactoryDep, user_id: CurrentUserId, transcript_id: TranscriptId
+def get_session_store(
+    create_store: StoreFactoryDep,
+    user_id: CurrentUserId,
+    transcript_id: TranscriptId,
+    limiter: RateLimiterDep,
+    settings: SettingsDep,
 ) -> SessionStore:
+    limiter.enforce_limit(settings.rate_limit_session_writes_per_user, "session_write", user_id)
     return create_store(user_id, transcript_id)
 
 

@@ -2,11 +2,10 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sayline.database import get_current_time
-from sayline.jobs.service import add_job
+from sayline.jobs.service import add_job, lock_idle_transcripts
 from sayline.live.schemas import FinishRequest
 from sayline.live.store import SessionStore
 from sayline.media.limits import MAX_DURATION_SAMPLES
@@ -16,6 +15,7 @@ from sayline.transcripts.models import Transcript, TranscriptStatus
 from sayline.transcripts.service import load_transcript
 
 IDLE_TIMEOUT = timedelta(hours=24)
+PLAYBACK_RETRY_INTERVAL = timedelta(hours=1)
 
 
 def finish_session(store: SessionStore, request: FinishRequest) -> schemas.Transcript:
@@ -34,16 +34,22 @@ def finish_session(store: SessionStore, request: FinishRequest) -> schemas.Trans
 
 
 def finish_idle_sessions(session: Session) -> None:
-    idle_transcripts = session.scalars(
-        select(Transcript)
-        .where(
-            Transcript.status == TranscriptStatus.RECORDING,
-            Transcript.last_activity_at < get_current_time() - IDLE_TIMEOUT,
-        )
-        .with_for_update(key_share=True, skip_locked=True, of=Transcript)
-    )
-    for transcript in idle_transcripts.all():
+    is_recording = Transcript.status == TranscriptStatus.RECORDING
+    for transcript in lock_idle_transcripts(session, is_recording, IDLE_TIMEOUT):
         mark_finished(session, transcript)
+    session.commit()
+
+
+def retry_playback_copies(session: Session) -> None:
+    """Queue the copies whose job failed, for example on a full disk. They have no Retry button."""
+    lacks_copy = (
+        (Transcript.status == TranscriptStatus.READY)
+        & Transcript.media_path.is_not(None)
+        & ~Transcript.has_playback_copy
+    )
+    for transcript in lock_idle_transcripts(session, lacks_copy, PLAYBACK_RETRY_INTERVAL):
+        transcript.last_activity_at = get_current_time()
+        queue_playback_copy(session, transcript)
     session.commit()
 
 

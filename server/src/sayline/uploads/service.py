@@ -9,7 +9,7 @@ from sayline.accounts.quota import reserve_storage
 from sayline.database import get_current_time
 from sayline.errors import InvalidRequestError, NotFoundError, StorageFullError
 from sayline.jobs.failures import FailureCause
-from sayline.jobs.service import add_job, mark_failed
+from sayline.jobs.service import add_job, lock_idle_transcripts, mark_failed
 from sayline.media.storage import MediaStorage, delete_directory, is_disk_full, write_at_offsets
 from sayline.transcripts.models import Transcript, TranscriptStatus
 from sayline.transcripts.queries import get_owned_transcript
@@ -105,14 +105,8 @@ def lock_upload(
 
 
 def expire_idle_uploads(session: Session, storage: MediaStorage) -> None:
-    idle_transcripts = session.scalars(
-        select(Transcript)
-        .where(
-            Transcript.status == TranscriptStatus.UPLOADING,
-            Transcript.last_activity_at < get_current_time() - IDLE_TIMEOUT,
-        )
-        .with_for_update(key_share=True, skip_locked=True, of=Transcript)
-    ).all()
+    is_uploading = Transcript.status == TranscriptStatus.UPLOADING
+    idle_transcripts = lock_idle_transcripts(session, is_uploading, IDLE_TIMEOUT)
     for transcript in idle_transcripts:
         mark_failed(transcript, FailureCause.UPLOAD_EXPIRED)
         transcript.remaining_retry_count = 0

@@ -1,0 +1,62 @@
+"""Media files that tests encode themselves."""
+
+import io
+
+import av
+import numpy as np
+
+TONE_RATE = 48_000
+FRAMES_PER_SECOND = 5
+
+# Muxer, audio codec, video codec and expected media type, by extension.
+FORMATS = {
+    "mp3": ("mp3", "libmp3lame", None, "audio/mpeg"),
+    "m4a": ("ipod", "aac", None, "audio/mp4"),
+    "wav": ("wav", "pcm_s16le", None, "audio/wav"),
+    "aac": ("adts", "aac", None, "audio/aac"),
+    "ogg": ("ogg", "libopus", None, "audio/ogg"),
+    "flac": ("flac", "flac", None, "audio/flac"),
+    "mp4": ("mp4", "aac", "mpeg4", "video/mp4"),
+    "mov": ("mov", "aac", "mpeg4", "video/quicktime"),
+    "webm": ("webm", "libopus", "libvpx", "video/webm"),
+}
+
+
+def encode_media(
+    extension,
+    seconds=2,
+    *,
+    rate=TONE_RATE,
+    layout="stereo",
+    amplitude=0.3,
+    audio_start_seconds=0,
+    has_audio=True,
+    muxer_options=None,
+):
+    """Return a file that holds a 440 Hz tone, with black video in the video formats."""
+    muxer, audio_codec, video_codec, _ = FORMATS[extension]
+    file = io.BytesIO()
+    with av.open(file, "w", format=muxer, options=muxer_options) as container:
+        if video_codec:
+            video = container.add_stream(video_codec, FRAMES_PER_SECOND, width=64, height=48)
+        if has_audio:
+            audio = container.add_stream(audio_codec, rate, layout=layout)
+            tone = amplitude * np.sin(2 * np.pi * 440 * np.arange(seconds * rate) / rate)
+            frame = av.AudioFrame.from_ndarray(tone[np.newaxis].astype("f4"), "flt", "mono")
+            frame.sample_rate, frame.pts = rate, audio_start_seconds * rate
+            container.mux(audio.encode(frame) + audio.encode(None))
+        if video_codec:
+            for index in range(seconds * FRAMES_PER_SECOND):
+                picture = av.VideoFrame.from_ndarray(np.zeros((48, 64, 3), np.uint8))
+                picture.pts = index
+                container.mux(video.encode(picture))
+            container.mux(video.encode(None))
+    return file.getvalue()
+
+
+def decode_samples(data, seek_seconds=0):
+    """Return the first channel of a media file from `seek_seconds` on."""
+    with av.open(io.BytesIO(data)) as container:
+        if seek_seconds:
+            container.seek(seek_seconds * av.time_base)
+        return np.concatenate([frame.to_ndarray()[0] for frame in container.decode(audio=0)])
