@@ -1,3 +1,4 @@
+import shutil
 from concurrent.futures import ThreadPoolExecutor
 
 import numpy as np
@@ -35,3 +36,16 @@ def test_vocabulary_corrects_a_similar_word(recognizer):
 
 def test_clip_too_short_for_the_encoder_has_no_text(recognizer):
     assert recognizer.recognize_clip(np.zeros(100, np.float32)).text == ""
+
+
+def test_concurrent_calls_succeed_after_the_model_is_removed(
+    tiny_spec, bundled_directory, tmp_path
+):
+    directory = shutil.copytree(bundled_directory, tmp_path / "model")
+    recognizer = LibraryRecognizer(InstalledModel(tiny_spec, directory))
+    shutil.rmtree(directory)
+
+    with ThreadPoolExecutor(2) as executor:
+        results = executor.map(recognizer.recognize_clip, [synthesize_turn(DIALOGUE[2], 0)] * 2)
+
+    assert all("library building" in result.text for result in results)

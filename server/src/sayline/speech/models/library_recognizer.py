@@ -1,11 +1,13 @@
 """A `ClipRecognizer` on the Moonshine library, which runs every published architecture."""
 
 import os
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Sequence
+from contextlib import suppress
+from queue import SimpleQueue
 from threading import Semaphore
 
 import numpy as np
+from moonshine_voice import MoonshineError
 from moonshine_voice.transcriber import Transcriber
 
 from sayline.speech.audio import SAMPLE_RATE, Samples
@@ -28,8 +30,9 @@ class LibraryRecognizer:
         # The library has no option for its thread count.
         os.environ["MOONSHINE_ORT_SINGLE_THREAD"] = "1"
         self._model = model
-        self._semaphore = Semaphore(MAX_INSTANCE_COUNT)
-        self._idle_instances = [self._load_instance()]
+        self._extra_instance_slots = Semaphore(MAX_INSTANCE_COUNT - 1)
+        self._idle_instances: SimpleQueue[Transcriber] = SimpleQueue()
+        self._idle_instances.put(self._load_instance())
 
     def recognize_clip(self, clip: Samples, vocabulary: Sequence[str] = ()) -> Recognition:
         return Recognition(apply_phonetic_match(self._decode_text(clip), vocabulary))
@@ -38,21 +41,19 @@ class LibraryRecognizer:
         if len(clip) < MIN_CLIP_SAMPLES:
             return ""
         samples = np.pad(clip, (0, -len(clip) % LIBRARY_FRAME_SAMPLES)).tolist()
-        with self._acquire_instance() as instance:
+        instance = self._take_instance()
+        try:
             lines = instance.transcribe_without_streaming(samples, SAMPLE_RATE).lines
+        finally:
+            self._idle_instances.put(instance)
         return " ".join(line.text.strip() for line in lines).strip()
 
-    @contextmanager
-    def _acquire_instance(self) -> Iterator[Transcriber]:
-        with self._semaphore:
-            try:
-                instance = self._idle_instances.pop()
-            except IndexError:
-                instance = self._load_instance()
-            try:
-                yield instance
-            finally:
-                self._idle_instances.append(instance)
+    def _take_instance(self) -> Transcriber:
+        if self._idle_instances.empty() and self._extra_instance_slots.acquire(blocking=False):
+            # Loading fails once the model is removed. Open sessions then share the loaded ones.
+            with suppress(MoonshineError):
+                return self._load_instance()
+        return self._idle_instances.get()
 
     def _load_instance(self) -> Transcriber:
         options = {
