@@ -33,7 +33,7 @@ export interface ConversationActions {
 export interface Voice {
   id: string;
   label: string;
-  /** "Natural voice" or "On this phone, works offline". */
+  /** "From the server" or "On this phone, works offline". */
   detail: string;
   origin: "server" | "device";
 }

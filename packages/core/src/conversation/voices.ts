@@ -26,7 +26,7 @@ export function mergeVoices(
     });
   const fromServer = serverVoices
     .slice(0, MAX_VOICE_COUNT - Math.min(fromDevice.length, RESERVED_DEVICE_VOICE_COUNT))
-    .map(({ id, label }): Voice => ({ id, label, detail: "Natural voice", origin: "server" }));
+    .map(({ id, label }): Voice => ({ id, label, detail: "From the server", origin: "server" }));
   return [...fromServer, ...fromDevice].slice(0, MAX_VOICE_COUNT);
 }
 

@@ -1,4 +1,4 @@
-import { formatCount } from "../format";
+import { formatCount, formatTime } from "../format";
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_SPEAKER_LABEL_LENGTH = 40;
@@ -32,6 +32,13 @@ export const LIVE_TEXT = {
   confirmCaption: "Did you say this?",
   jumpToLatest: "Jump to latest",
 } as const;
+
+export function describeGap({ startMs, endMs }: { startMs: number; endMs: number }): string {
+  const [start, end] = [formatTime(startMs), formatTime(endMs)];
+  return start === end
+    ? `No captions for a moment at ${start}`
+    : `No captions from ${start} to ${end}`;
+}
 
 export function describePause(heldCaptionCount: number): string {
   return heldCaptionCount === 0

@@ -1,3 +1,4 @@
+import type { TranscriptGateway } from "../sync/transcriptGateway";
 import { LiveHarness, startSession } from "../testing/LiveHarness";
 
 async function speakThroughOutage(live: LiveHarness, sentenceCount: number) {
@@ -68,6 +69,20 @@ describe("reconnection", () => {
       live.server.lostResponseCount = 1;
       return backfill(id, chunk);
     });
+    await speakThroughOutage(live, 3);
+    expect(live.shownWords).toEqual(live.microphone.spokenWords);
+  });
+
+  it("does not wait for a request that hung in the previous outage", async () => {
+    const live = await startSession();
+    const gateway: TranscriptGateway = live.server;
+    jest
+      .spyOn(gateway, "get")
+      .mockImplementationOnce(
+        (_, signal) => new Promise((_, reject) => signal?.addEventListener("abort", reject)),
+      );
+    await live.say(2);
+    live.server.socket?.closeFromServer(1012);
     await speakThroughOutage(live, 3);
     expect(live.shownWords).toEqual(live.microphone.spokenWords);
   });

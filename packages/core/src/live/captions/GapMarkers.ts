@@ -1,5 +1,6 @@
 import { formatTime } from "../../format";
 import { mergeRanges, type SampleRange, toMs } from "../audio/sampleTime";
+import { describeGap } from "../text";
 import type { CaptionRows } from "./CaptionRows";
 
 /** A shorter gap cannot hold a word. */
@@ -35,7 +36,7 @@ export class GapMarkers {
     for (const range of this.lostRanges) {
       const [startMs, endMs] = [toMs(range.startSample), toMs(range.endSample)];
       if (endMs - startMs < MIN_GAP_MS) continue;
-      const label = `No captions from ${formatTime(startMs)} to ${formatTime(endMs)}`;
+      const label = describeGap({ startMs, endMs });
       this.rows.put({ kind: "gap", id: getRowId(range), startMs, label });
     }
   }

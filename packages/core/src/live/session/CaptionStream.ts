@@ -22,6 +22,8 @@ export class CaptionStream {
   isServerSavingAudio = true;
   private readonly edits: RetryingTask;
   private readonly backfill: RetryingTask;
+  /** A request sent into a dead network would hold up the next backfill until it timed out. */
+  private backfillAbort = new AbortController();
   private captionedMs = 0;
   /** The first offset of the current connection; null while there is none. */
   private resumeSample: number | null = null;
@@ -56,6 +58,7 @@ export class CaptionStream {
     this.channel.close();
     this.edits.cancel();
     this.backfill.cancel();
+    this.backfillAbort.abort();
   }
 
   private handleMessage(message: ServerMessage): void {
@@ -85,6 +88,8 @@ export class CaptionStream {
 
   private handleDisconnect(): void {
     this.resumeSample = null;
+    this.backfillAbort.abort();
+    this.backfillAbort = new AbortController();
     this.captionedMs = Math.max(this.captionedMs, this.log.partial?.endMs ?? 0);
     this.log.retainPartial();
     this.log.gaps.showOutage(this.captionedMs);
@@ -106,9 +111,12 @@ export class CaptionStream {
     const { resumeSample } = this;
     if (resumeSample === null) return;
     if (resumeSample > 0) {
-      const lostRanges = await this.sync.backfill(resumeSample, (segments) => {
-        this.log.mergeSegments(segments);
-        this.listener.onChange();
+      const lostRanges = await this.sync.backfill(resumeSample, {
+        signal: this.backfillAbort.signal,
+        onSegments: (segments) => {
+          this.log.mergeSegments(segments);
+          this.listener.onChange();
+        },
       });
       this.log.gaps.addLostRanges(lostRanges);
     }

@@ -9,6 +9,11 @@ import type { SavedSegment, TranscriptGateway } from "./transcriptGateway";
 /** `deleted`: the transcript was discarded here or deleted on another device. */
 export type SyncOutcome = "saved" | "deleted";
 
+interface BackfillOptions {
+  onSegments?: (segments: SavedSegment[]) => void;
+  signal?: AbortSignal;
+}
+
 function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.status !== 401 && !isTransientError(error);
 }
@@ -57,10 +62,10 @@ export class TranscriptSync {
   /** Sends the uncovered audio before `endSample`, and returns the ranges for which none exists. */
   backfill(
     endSample: number,
-    onSegments?: (segments: SavedSegment[]) => void,
+    { onSegments, signal }: BackfillOptions = {},
   ): Promise<SampleRange[]> {
     const fetchMissingRanges = async (): Promise<SampleRange[]> => {
-      const transcript = await this.gateway.get(this.transcriptId);
+      const transcript = await this.gateway.get(this.transcriptId, signal);
       onSegments?.(transcript.segments);
       return getMissingRanges(transcript, endSample);
     };
@@ -68,7 +73,7 @@ export class TranscriptSync {
       const missingRanges = await fetchMissingRanges();
       for (const range of missingRanges) {
         await backfillRange(range, this.audio, async (chunk) => {
-          const result = await this.gateway.backfill(this.transcriptId, chunk);
+          const result = await this.gateway.backfill(this.transcriptId, chunk, signal);
           onSegments?.(result.segments);
           return result.uncoveredRanges;
         });

@@ -13,8 +13,8 @@ type CoveredSegments = Coverage & { segments: SavedSegment[] };
 /** The HTTP calls of a live session. Each is idempotent, and throws ApiError or NetworkError. */
 export interface TranscriptGateway {
   create(entry: JournalEntry): Promise<void>;
-  get(transcriptId: string): Promise<CoveredSegments>;
-  backfill(transcriptId: string, chunk: AudioChunk): Promise<CoveredSegments>;
+  get(transcriptId: string, signal?: AbortSignal): Promise<CoveredSegments>;
+  backfill(transcriptId: string, chunk: AudioChunk, signal?: AbortSignal): Promise<CoveredSegments>;
   applyEdit(transcriptId: string, edit: Edit): Promise<unknown>;
   finish(transcriptId: string, title: string, endSample: number): Promise<void>;
   remove(transcriptId: string): Promise<void>;
@@ -27,9 +27,10 @@ export function createTranscriptGateway({ http, transferHttp }: ApiClient): Tran
       await http.POST("/transcripts", { body });
     },
 
-    get: (id) => getData(transferHttp.GET("/transcripts/{id}", { params: { path: { id } } })),
+    get: (id, signal) =>
+      getData(transferHttp.GET("/transcripts/{id}", { params: { path: { id } }, signal })),
 
-    backfill: (id, { startSample, isLast, bytes }) =>
+    backfill: (id, { startSample, isLast, bytes }, signal) =>
       getData(
         transferHttp.POST("/transcripts/{id}/backfill", {
           params: { path: { id }, query: { sampleOffset: startSample, isLastChunk: isLast } },
@@ -37,6 +38,7 @@ export function createTranscriptGateway({ http, transferHttp }: ApiClient): Tran
           // OpenAPI types a binary body as a string.
           body: "",
           bodySerializer: () => bytes,
+          signal,
         }),
       ),
 
