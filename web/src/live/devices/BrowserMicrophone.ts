@@ -21,7 +21,7 @@ export class BrowserMicrophone implements Microphone {
     deviceId: "",
     hasTabEnded: false,
   }));
-  private graph: CaptureGraph | null = null;
+  readonly graph = new CaptureGraph();
   private microphoneStream: MediaStream | null = null;
   /** Outlives `stop`, because sharing again would ask the user again. */
   private tabStream: MediaStream | null = null;
@@ -37,16 +37,15 @@ export class BrowserMicrophone implements Microphone {
       this.microphoneStream = await openMicrophoneStream(deviceId, source === "both");
       this.microphoneStream.getAudioTracks()[0]?.addEventListener("ended", this.handleUnplug);
     }
-    this.graph = await CaptureGraph.open(onBuffer);
+    await this.graph.start(onBuffer);
     if (this.microphoneStream) this.graph.addStream(this.microphoneStream);
     if (this.tabStream) this.graph.addStream(this.tabStream);
   }
 
   async stop(): Promise<void> {
-    const { graph, microphoneStream } = this;
-    this.graph = this.microphoneStream = null;
-    stopStream(microphoneStream);
-    await graph?.close();
+    this.graph.stop();
+    stopStream(this.microphoneStream);
+    this.microphoneStream = null;
   }
 
   /** Asks for a tab and adds it to the capture in progress. Requires a user gesture. */
@@ -58,7 +57,7 @@ export class BrowserMicrophone implements Microphone {
     });
     this.releaseTab();
     this.tabStream = stream;
-    this.graph?.addStream(stream);
+    this.graph.addStream(stream);
   }
 
   releaseTab(): void {

@@ -11,6 +11,12 @@ const BUFFER_SAMPLES = 2048;
 class CaptureProcessor extends AudioWorkletProcessor {
   private readonly buffer = new Float32Array(BUFFER_SAMPLES);
   private filledCount = 0;
+  private isActive = true;
+
+  constructor() {
+    super();
+    this.port.onmessage = () => (this.isActive = false);
+  }
 
   process(inputs: Float32Array[][]): boolean {
     // The input has no channel while no source is connected.
@@ -21,7 +27,7 @@ class CaptureProcessor extends AudioWorkletProcessor {
         this.filledCount = 0;
       }
     }
-    return true;
+    return this.isActive;
   }
 }
 

@@ -6,6 +6,7 @@ import { Button } from "../../ui/Button";
 import { SelectField } from "../../ui/SelectField";
 import { openMicrophoneStream, stopStream } from "../devices/mediaStreams";
 import { useWebDevices } from "../webDevices";
+import styles from "./MicrophonePicker.module.css";
 import { useMicrophoneOptions } from "./useMicrophoneOptions";
 
 export function MicrophonePicker({ disabled }: { disabled: boolean }) {
@@ -36,7 +37,13 @@ export function MicrophonePicker({ disabled }: { disabled: boolean }) {
         onChange={(deviceId) => store.setState({ deviceId })}
       />
       {needsPermission && (
-        <Button variant="text" size="small" disabled={disabled} onClick={requestPermission}>
+        <Button
+          variant="text"
+          size="small"
+          className={styles.permissionButton}
+          disabled={disabled}
+          onClick={requestPermission}
+        >
           Show all microphones
         </Button>
       )}

@@ -1,4 +1,5 @@
 import { LIVE_TEXT, useLiveActions, useLiveState, useSaveAudioConsent } from "@sayline/core/live";
+import { useEffect } from "react";
 import { FaMicrophone } from "react-icons/fa";
 import { useStore } from "zustand";
 
@@ -13,8 +14,11 @@ export function SetupForm() {
   const { start } = useLiveActions();
   const consent = useSaveAudioConsent();
   const isStarting = useLiveState((state) => state.phase === "starting");
-  const { store } = useWebDevices().microphone;
+  const { store, graph } = useWebDevices().microphone;
   const source = useStore(store, (state) => state.source);
+
+  // Start loads it again after a failure, and reports the cause then.
+  useEffect(() => void graph.load().catch(() => undefined), [graph]);
 
   return (
     <>

@@ -65,13 +65,13 @@ export function SetupView() {
         {unsentCount > 0 && <Banner tone="info" message={describeUnsentSessions(unsentCount)} />}
         {canCaptureAudio() ? (
           <>
+            <AccuracyNotice />
             <div className={styles.columns}>
               <Card className={styles.form}>
                 <SetupForm />
               </Card>
               <CaptionPreview />
             </div>
-            <AccuracyNotice />
           </>
         ) : (
           <Card>

@@ -5,6 +5,16 @@
   min-height: 0;
 }
 
+/* Captions fade as they scroll under the status row. */
+.frame::after {
+  content: "";
+  position: absolute;
+  inset: 0 0 auto;
+  height: 14px;
+  background: linear-gradient(var(--stage-background), transparent);
+  pointer-events: none;
+}
+
 .scroller {
   position: relative;
   display: flex;
@@ -27,6 +37,7 @@
 .pausePill,
 .jumpPill {
   position: absolute;
+  z-index: 1;
   inset-inline: 0;
   display: flex;
   align-items: center;

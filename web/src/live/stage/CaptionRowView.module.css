@@ -10,9 +10,7 @@
 
 .speaker,
 .marker {
-  font-family: system-ui, sans-serif;
-  font-size: max(var(--font-detail), 0.5em);
-  font-weight: 600;
+  font-size: max(var(--font-detail), 0.55em);
   line-height: 1.4;
 }
 

@@ -16,11 +16,13 @@
   margin: 0 var(--stage-inset) 8px;
 }
 
+/* It takes no height, so an alert covers the oldest captions instead of moving them. */
 .alertRegion {
-  position: absolute;
-  top: 56px;
-  inset-inline: 16px;
+  z-index: 2;
   display: flex;
+  align-items: flex-start;
+  height: 0;
+  padding-inline: 16px;
   justify-content: center;
   pointer-events: none;
 }

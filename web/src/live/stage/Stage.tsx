@@ -18,7 +18,6 @@ export function Stage({ children }: { children: ReactNode }) {
     <div className={styles.stage} style={useStageColors()}>
       <StatusRow />
       <NoticeBanner className={styles.banner} />
-      {children}
       <div role="status" className={styles.alertRegion}>
         {attentionLabel && (
           <p className={styles.alert}>
@@ -26,6 +25,7 @@ export function Stage({ children }: { children: ReactNode }) {
           </p>
         )}
       </div>
+      {children}
       {flashKind && (
         <div data-flash={flashKind} className={joinClassNames(styles.flash, styles[flashKind])} />
       )}

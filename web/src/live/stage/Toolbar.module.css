@@ -4,7 +4,7 @@
   grid-template-columns: repeat(2, minmax(0, 92px)) auto repeat(2, minmax(0, 92px));
   align-items: center;
   justify-content: center;
-  padding: 10px 4px;
+  padding: 10px 8px;
   border-top: 1px solid var(--stage-divider);
 }
 
@@ -39,7 +39,7 @@
   gap: 10px;
   min-height: 52px;
   margin-inline: clamp(2px, 2vw - 4px, 24px);
-  padding-inline: clamp(16px, 4vw, 52px);
+  padding-inline: clamp(12px, 5vw - 6px, 52px);
   border-radius: var(--radius-pill);
   background: var(--stage-text);
   color: var(--stage-background);
