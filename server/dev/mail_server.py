@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import SMTP, Envelope, Session
+from aiosmtpd.smtp import SMTP, AuthResult, Envelope, Session
 
 from dev.processes import LOOPBACK_ADDRESS, find_free_port
 
@@ -39,7 +39,13 @@ def run_mail_server(mail_directory: Path) -> Iterator[int]:
     """Yield the server's port on the loopback address."""
     mail_directory.mkdir(parents=True, exist_ok=True)
     controller = Controller(
-        MailFileWriter(mail_directory), LOOPBACK_ADDRESS, find_free_port(), ready_timeout=30
+        MailFileWriter(mail_directory),
+        LOOPBACK_ADDRESS,
+        find_free_port(),
+        ready_timeout=30,
+        # A developer's .env may set SMTP_USERNAME.
+        authenticator=lambda *_: AuthResult(success=True),
+        auth_require_tls=False,
     )
     controller.start()
     try:

@@ -1,9 +1,7 @@
 """Converts every exception of an HTTP route to a `{code, message, ...details}` response."""
 
-import errno
 from http import HTTPStatus
 
-import redis
 import sqlalchemy.exc
 import structlog
 from fastapi import FastAPI, Request
@@ -19,6 +17,7 @@ from sayline.errors import (
     ServiceUnavailableError,
     StorageFullError,
 )
+from sayline.media.storage import is_disk_full
 
 MAX_REPORTED_FIELD_COUNT = 20
 
@@ -62,14 +61,9 @@ def add_error_handlers(app: FastAPI) -> None:
         logger.error("database_unavailable", exc_info=error)
         return create_error_response(ServiceUnavailableError("PostgreSQL is unavailable."))
 
-    @app.exception_handler(redis.RedisError)
-    async def handle_redis_failure(_request: Request, error: Exception) -> JSONResponse:
-        logger.error("redis_unavailable", exc_info=error)
-        return create_error_response(ServiceUnavailableError("Redis is unavailable."))
-
     @app.exception_handler(OSError)
     async def handle_os_error(_request: Request, error: OSError) -> JSONResponse:
-        if error.errno not in {errno.ENOSPC, errno.EDQUOT}:
+        if not is_disk_full(error):
             raise error
         logger.error("media_disk_full")
         return create_error_response(StorageFullError("The media disk is full."))

@@ -25,6 +25,7 @@ def settings(settings, mail_directory):
         settings.smtp_host = LOOPBACK_ADDRESS
         settings.smtp_port = port
         settings.smtp_security = "none"
+        settings.smtp_username = "sayline"
         settings.smtp_sender = "sayline@example.com"
         yield settings
 

@@ -18,6 +18,7 @@ schema = schemathesis.openapi.from_dict(create_openapi_document(create_router())
 
 @pytest.fixture
 def transcript_id(insert_transcript):
+    """A stored transcript, so that requests get past the 404 that a generated ID would give."""
     return insert_transcript(build_segments("One", "Two"))
 
 

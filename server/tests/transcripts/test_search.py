@@ -3,6 +3,7 @@ from hypothesis import assume, given, settings, strategies
 
 from sayline.transcripts.folding import find_folded_span, fold_text
 from sayline.transcripts.models import TranscriptStatus
+from sayline.transcripts.segments import add_segments
 from tests.support.transcripts import build_save, build_segments
 from tests.support.uploads import upload_file
 
@@ -126,6 +127,16 @@ def test_search_follows_a_saved_edit(client, insert_transcript):
 
     assert list_titles(client, q="corrected") == [transcript["title"]]
     assert list_titles(client, q="misheard") == []
+
+
+def test_search_covers_every_caption_of_a_recording(client, insert_transcript, session_factory):
+    first, second = build_segments("earlier", "later")
+    transcript_id = insert_transcript([first], status=TranscriptStatus.RECORDING)
+
+    with session_factory.begin() as session:
+        add_segments(session, transcript_id, [second])
+
+    assert len(list_items(client, q="earlier")) == len(list_items(client, q="later")) == 1
 
 
 def test_list_and_search_exclude_other_users(client, insert_transcript, create_account):

@@ -6,7 +6,8 @@ from collections.abc import Sequence
 from operator import attrgetter
 from typing import Any
 
-from sqlalchemy import ARRAY, Uuid, any_, delete, func, insert, literal, select, update
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, Uuid, any_, delete, func, literal, select, text, update
 from sqlalchemy.orm import Session
 
 from sayline.errors import ConflictError, InvalidRequestError, NotFoundError
@@ -122,8 +123,11 @@ def replace_segments(
     ]
     for row in missing_rows:
         row.update(transcript_id=transcript_id, folded_text=fold_text(row["text"]))
-    if missing_rows:
-        session.execute(insert(Segment), missing_rows)
+    # One statement is several times faster than executemany when most rows change.
+    session.execute(
+        text("INSERT INTO segments SELECT * FROM json_populate_recordset(NULL::segments, :rows)"),
+        {"rows": to_json(missing_rows).decode()},
+    )
 
 
 def join_folded_text(session: Session, transcript_id: uuid.UUID) -> str:
