@@ -1,5 +1,8 @@
-/** `zeros` is how an Android microphone behaves during a phone call; `stalled` is how iOS does. */
-export type MicrophoneMode = "normal" | "zeros" | "stalled";
+/**
+ * `zeros` is how an Android microphone behaves during a phone call, and `stalled` is how iOS does.
+ * `noise` is loud sound without speech.
+ */
+export type MicrophoneMode = "normal" | "zeros" | "stalled" | "noise";
 
 /** What the stand-ins were asked to do, in order. Times are `performance.now()` values. */
 export type PreviewLog = {

@@ -22,6 +22,7 @@ export class PreviewMicrophone implements Microphone {
       const samples = this.mixer.readSamples(nextSample, getCurrentSample());
       nextSample += samples.length;
       if (this.mode === "zeros") samples.fill(0);
+      if (this.mode === "noise") samples.set(samples.map(() => Math.random() - 0.5));
       if (this.mode !== "stalled") onBuffer({ samples, sampleRate: SAMPLE_RATE });
     }, BUFFER_INTERVAL_MS);
     this.setOpen(true);

@@ -1,18 +1,23 @@
-import { spacing } from "@sayline/core/design";
+import { MIN_TOUCH_TARGET, radii, spacing } from "@sayline/core/design";
 import { type CaptionRow, LIVE_TEXT } from "@sayline/core/live";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { Button } from "@/components/ui/Button";
+
 import { CaptionRowView } from "./CaptionRowView";
 import { CaptionText } from "./CaptionText";
-import { PillButton } from "./PillButton";
 import type { SpeechRowActions } from "./SpeechRow";
+import { TopFade } from "./TopFade";
 import { useAutoScroll } from "./useAutoScroll";
 import { useCaptionRows } from "./useCaptionRows";
 
-const POSITION_OPTIONS = { startRenderingFromBottom: true };
+// FlashList ignores scroll events while it holds a position, which would leave the newest rows
+// unrendered. It therefore holds one only while the user is reading earlier captions.
+const FOLLOWING_POSITION = { startRenderingFromBottom: true, disabled: true };
+const HELD_POSITION = { startRenderingFromBottom: true };
 
 const getRowId = (row: CaptionRow): string => row.id;
 const getRowKind = (row: CaptionRow): string => row.kind;
@@ -47,14 +52,14 @@ export function CaptionList({ actions }: { actions: SpeechRowActions }): ReactEl
         renderItem={renderItem}
         keyExtractor={getRowId}
         getItemType={getRowKind}
-        maintainVisibleContentPosition={POSITION_OPTIONS}
+        maintainVisibleContentPosition={isFollowing ? FOLLOWING_POSITION : HELD_POSITION}
         {...scrollProps}
       />
+      <TopFade />
       {!isFollowing && (
-        <PillButton
+        <Button
           icon="arrow-down"
           label={LIVE_TEXT.jumpToLatest}
-          isPrimary
           onPress={resumeFollowing}
           style={styles.jumpButton}
         />
@@ -66,5 +71,11 @@ export function CaptionList({ actions }: { actions: SpeechRowActions }): ReactEl
 const styles = StyleSheet.create({
   container: { flex: 1 },
   empty: { flex: 1, justifyContent: "flex-end", overflow: "hidden", paddingHorizontal: spacing.xl },
-  jumpButton: { position: "absolute", bottom: 0, alignSelf: "center" },
+  jumpButton: {
+    position: "absolute",
+    bottom: 0,
+    alignSelf: "center",
+    minHeight: MIN_TOUCH_TARGET,
+    borderRadius: radii.pill,
+  },
 });

@@ -74,7 +74,10 @@ export function SessionFrame({ permission, overlay, sheets, children }: Props): 
   });
 
   return (
-    <View style={[styles.fill, { backgroundColor: isDenied ? surface : colors.background }]}>
+    <View
+      testID="session-frame"
+      style={[styles.fill, { backgroundColor: isDenied ? surface : colors.background }]}
+    >
       {isFocused && !isDenied && <StatusBar style={colors.isDark ? "light" : "dark"} />}
       <View aria-hidden={topOverlay !== null} style={styles.fill}>
         {children(rowActions)}

@@ -1,4 +1,5 @@
 import { radii, spacing } from "@sayline/core/design";
+import { useCaptionStyle } from "@sayline/core/preferences";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -10,6 +11,7 @@ type Props = { backgroundColor: string; children: ReactNode };
 
 /** The controls below the captions, or beside them in landscape. It scrolls rather than cover them. */
 export function SessionPanel({ backgroundColor, children }: Props): ReactElement {
+  const { divider } = useCaptionStyle().colors;
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isLandscape = useIsLandscape();
@@ -19,7 +21,11 @@ export function SessionPanel({ backgroundColor, children }: Props): ReactElement
     <ScrollView
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      style={[styles.panel, isLandscape ? styles.side : styles.bottom, { backgroundColor }]}
+      style={[
+        styles.panel,
+        isLandscape ? styles.side : styles.bottom,
+        { backgroundColor, boxShadow: `0 0 0 1px ${divider}` },
+      ]}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       {children}

@@ -51,18 +51,24 @@ export function StatusRow(): ReactElement {
           </View>
         )}
       </View>
-      <View
-        accessible
-        role="group"
-        aria-label={`Connection: ${status.signalLabel}`}
-        testID="signal-badge"
-        style={[styles.badge, { backgroundColor: control }]}
-      >
-        <Icon name="signal" size={12} color={signalColor} />
-        <AppText variant="label" color={signalColor} maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
-          {status.signalLabel}
-        </AppText>
-      </View>
+      {status.activity !== "stopped" && (
+        <View
+          accessible
+          role="group"
+          aria-label={`Connection: ${status.signalLabel}`}
+          testID="signal-badge"
+          style={[styles.badge, { backgroundColor: control }]}
+        >
+          <Icon name="signal" size={12} color={signalColor} />
+          <AppText
+            variant="label"
+            color={signalColor}
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          >
+            {status.signalLabel}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }

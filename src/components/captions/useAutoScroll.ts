@@ -1,8 +1,10 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from "react-native";
 
 /** Less than one line of the smallest caption size, so no line is hidden while following. */
 const BOTTOM_THRESHOLD = 12;
+/** Longer than the platforms' scroll animations. */
+const SETTLE_DELAY_MS = 500;
 
 type AutoScroll = {
   isFollowing: boolean;
@@ -21,13 +23,23 @@ export function useAutoScroll(scrollToEnd: (isJump: boolean) => void): AutoScrol
   const [isFollowing, setIsFollowing] = useState(true);
   const tracking = useRef({ isFollowing: true, isDragging: false, offset: 0, maxOffset: 0 });
 
+  const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(settleTimer.current), []);
+
   function setFollowing(nextIsFollowing: boolean): void {
     tracking.current.isFollowing = nextIsFollowing;
     setIsFollowing(nextIsFollowing);
   }
 
-  function scrollIfFollowing(): void {
-    if (tracking.current.isFollowing && !tracking.current.isDragging) scrollToEnd(false);
+  function scrollIfFollowing(isJump: boolean): void {
+    if (tracking.current.isFollowing && !tracking.current.isDragging) scrollToEnd(isJump);
+  }
+
+  /** A tap or a layout pass can cancel the animation short of the end, so a jump always follows. */
+  function followContent(): void {
+    scrollIfFollowing(false);
+    clearTimeout(settleTimer.current);
+    settleTimer.current = setTimeout(() => scrollIfFollowing(true), SETTLE_DELAY_MS);
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -50,14 +62,14 @@ export function useAutoScroll(scrollToEnd: (isJump: boolean) => void): AutoScrol
     },
     scrollProps: {
       onScroll: handleScroll,
-      onLayout: scrollIfFollowing,
-      onContentSizeChange: scrollIfFollowing,
+      onLayout: followContent,
+      onContentSizeChange: followContent,
       onScrollBeginDrag() {
         tracking.current.isDragging = true;
       },
       onScrollEndDrag() {
         tracking.current.isDragging = false;
-        scrollIfFollowing();
+        followContent();
       },
     },
   };

@@ -1,13 +1,13 @@
 import { useConversation } from "@sayline/core/conversation";
 import { spacing } from "@sayline/core/design";
-import { LIVE_TEXT, useLiveState } from "@sayline/core/live";
+import { useLiveState } from "@sayline/core/live";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { CaptionList } from "@/components/captions/CaptionList";
 import { FullScreenText } from "@/components/captions/FullScreenText";
-import { IdleMessage } from "@/components/captions/IdleMessage";
+import { IdleMessage, type Tip } from "@/components/captions/IdleMessage";
 import { useIsLandscape } from "@/components/captions/layout";
 import { MicrophoneDenied } from "@/components/captions/MicrophoneDenied";
 import { SessionAlerts } from "@/components/captions/SessionAlerts";
@@ -30,7 +30,13 @@ import { VoiceSheet } from "./VoiceSheet";
 /** Below these heights, which an open keyboard leaves, the secondary controls make way. */
 const COMPACT_HEIGHT = { portrait: 540, landscape: 260 };
 
-const IDLE_DETAIL = "Press Start to read what they say. Type below, and Sayline says it aloud.";
+const TIPS: Tip[] = [
+  {
+    icon: "volume-up",
+    text: "Type a reply and Sayline says it aloud. Turn the phone's volume up first.",
+  },
+  { icon: "sync-alt", text: "Across a table, Flip turns the top half to face the other person." },
+];
 
 export function ConversationScreen(): ReactElement {
   const { canvas } = usePalette();
@@ -47,6 +53,8 @@ export function ConversationScreen(): ReactElement {
   const [height, setHeight] = useState(Infinity);
   const isCompact = height < COMPACT_HEIGHT[useIsLandscape() ? "landscape" : "portrait"];
 
+  const hasToolbar = isIdle ? !isDenied : !isCompact;
+
   const stopReply = useEffectEvent(conversation.stopReply);
   useEffect(() => {
     if (phase === "naming") stopReply();
@@ -55,7 +63,7 @@ export function ConversationScreen(): ReactElement {
   const idleContent = isDenied ? (
     <MicrophoneDenied section="conversation" />
   ) : (
-    <IdleMessage title={LIVE_TEXT.idle.title} detail={IDLE_DETAIL} />
+    <IdleMessage section="conversation" detail="Press Start to read what they say." tips={TIPS} />
   );
 
   const overlay = largeText && {
@@ -109,11 +117,11 @@ export function ConversationScreen(): ReactElement {
               onOpenStyle={() => setSheet("style")}
             />
             <SessionAlerts isCompact={isCompact || isFlipped} />
-            {isFlipped && !isIdle && <PartnerView replyText={reply?.text} />}
+            {isFlipped && !isIdle && <PartnerView replyText={reply?.text} isCompact={isCompact} />}
             <View style={styles.captions}>
               {isIdle ? idleContent : <CaptionList actions={rowActions} />}
             </View>
-            {!isCompact && !(isIdle && isDenied) && (
+            {hasToolbar && (
               <ConversationToolbar
                 canStart={permission === "granted"}
                 isFlipped={isFlipped}

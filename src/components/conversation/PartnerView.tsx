@@ -1,4 +1,4 @@
-import { spacing } from "@sayline/core/design";
+import { radii, spacing } from "@sayline/core/design";
 import { useCaptionStyle } from "@sayline/core/preferences";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,21 +8,36 @@ import { LatestCaptions } from "@/components/captions/LatestCaptions";
 import { RotatingView } from "@/components/captions/RotatingView";
 import { AppText } from "@/components/ui/AppText";
 
+type Props = {
+  replyText: string | undefined;
+  /** Leaves most of the height to the user's own captions. */
+  isCompact: boolean;
+};
+
 /** The rotated half: the other person's own captions, and the user's reply in large type. */
-export function PartnerView({ replyText }: { replyText: string | undefined }): ReactElement {
+export function PartnerView({ replyText, isCompact }: Props): ReactElement {
   const { colors, lineHeight } = useCaptionStyle();
   const { conversation } = colors.palette;
 
   return (
-    <View aria-hidden style={[styles.container, { borderColor: colors.divider }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.container,
+        isCompact && styles.compactContainer,
+        { borderColor: colors.divider },
+      ]}
+    >
       <RotatingView isRotated style={styles.content}>
-        <LatestCaptions
-          style={replyText ? [styles.captions, { height: lineHeight }] : styles.fill}
-        />
+        {!(isCompact && replyText) && (
+          <LatestCaptions
+            style={replyText ? [styles.captions, { height: lineHeight * 2 }] : styles.fill}
+          />
+        )}
         {replyText ? (
           <FittedText
             text={replyText}
-            style={[styles.fill, { backgroundColor: conversation.soft }]}
+            style={[styles.reply, { backgroundColor: conversation.soft }]}
           />
         ) : (
           <AppText variant="label" color={conversation.accent} style={styles.hint}>
@@ -35,9 +50,11 @@ export function PartnerView({ replyText }: { replyText: string | undefined }): R
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1.4, overflow: "hidden", borderBottomWidth: 1 },
+  container: { flex: 1.7, overflow: "hidden", borderBottomWidth: 1 },
+  compactContainer: { flex: 0.7 },
   content: { flex: 1, gap: spacing.sm, paddingTop: spacing.sm },
   fill: { flex: 1 },
-  captions: { maxHeight: "30%" },
+  captions: { maxHeight: "40%" },
+  reply: { flex: 1, marginHorizontal: spacing.sm, borderRadius: radii.card },
   hint: { paddingHorizontal: spacing.xl },
 });

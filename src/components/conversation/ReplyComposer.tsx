@@ -1,6 +1,6 @@
 import { canSpeak, countCharacters, MAX_REPLY_LENGTH } from "@sayline/core/conversation";
 import { radii, spacing } from "@sayline/core/design";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { CHROME_MAX_FONT_SCALE } from "@/components/captions/layout";
@@ -27,9 +27,12 @@ export function ReplyComposer(props: Props): ReactElement {
   const { isCompact, latestReplyText, onSpeak, onShowLarge, onOpenVoice } = props;
   const palette = usePalette();
   const [draft, setDraft] = useReplyDraft();
+  const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(draft.trim());
   // `maxLength` would silently cut pasted text, so the user is asked to shorten it instead.
   const isTooLong = characterCount > MAX_REPLY_LENGTH;
+  const restingBorderColor = isFocused ? palette.conversation.accent : palette.surface;
+  const borderColor = isTooLong ? palette.danger : restingBorderColor;
   const largeText = draft.trim() || latestReplyText;
   const surfaceStyle = {
     backgroundColor: palette.surface,
@@ -51,7 +54,7 @@ export function ReplyComposer(props: Props): ReactElement {
 
   return (
     <View style={[styles.composer, isCompact && styles.compactComposer]}>
-      <View style={[styles.box, isCompact && styles.fill, surfaceStyle]}>
+      <View style={[styles.box, isCompact && styles.fill, surfaceStyle, { borderColor }]}>
         <TextInput
           aria-label="Your reply"
           placeholder="Type your reply"
@@ -60,6 +63,8 @@ export function ReplyComposer(props: Props): ReactElement {
           value={draft}
           onChangeText={setDraft}
           onSubmitEditing={speakDraft}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           multiline
           submitBehavior="submit"
           returnKeyType="send"
@@ -108,17 +113,24 @@ export function ReplyComposer(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  composer: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   compactComposer: { flexDirection: "row", alignItems: "flex-end" },
   fill: { flex: 1 },
-  box: { borderRadius: radii.control },
+  box: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    borderWidth: 1.5,
+    borderRadius: radii.control,
+  },
   input: {
-    minHeight: 52,
-    maxHeight: 112,
+    flexGrow: 1,
+    minHeight: 49,
+    maxHeight: 132,
     paddingHorizontal: 14,
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
-    borderRadius: radii.control,
+    outlineWidth: 0,
+    outlineStyle: "solid",
     fontSize: 19,
     textAlignVertical: "top",
   },

@@ -25,6 +25,7 @@ export function ReplyStatus({ reply: { status, label }, onStop, onRepeat }: Prop
   const isActive = status === "preparing" || status === "playing";
   const restingColor = status === "failed" ? danger : conversation.accent;
   const color = isActive ? conversation.onStrong : restingColor;
+  const actionLabel = isActive ? "Stop voice" : "Repeat";
   const textProps = { color, maxFontSizeMultiplier: CHROME_MAX_FONT_SCALE };
   // A screen reader must not talk over the reply, so only its end is announced.
   useAnnouncement(isActive ? null : label);
@@ -47,13 +48,13 @@ export function ReplyStatus({ reply: { status, label }, onStop, onRepeat }: Prop
         {label}
       </AppText>
       <Touchable
-        aria-label={isActive ? "Stop speaking" : "Repeat"}
+        aria-label={actionLabel}
         onPress={isActive ? onStop : onRepeat}
         style={styles.action}
       >
         <Icon name={isActive ? "volume-mute" : "redo"} color={color} size={13} />
         <AppText variant="label" {...textProps}>
-          {isActive ? "Stop" : "Repeat"}
+          {actionLabel}
         </AppText>
       </Touchable>
     </View>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CaptionList } from "@/components/captions/CaptionList";
-import { IdleMessage } from "@/components/captions/IdleMessage";
+import { IdleMessage, type Tip } from "@/components/captions/IdleMessage";
 import { MicrophoneDenied } from "@/components/captions/MicrophoneDenied";
 import { SessionAlerts } from "@/components/captions/SessionAlerts";
 import { SessionFrame } from "@/components/captions/SessionFrame";
@@ -16,6 +16,15 @@ import { ControlBar } from "./ControlBar";
 import { PauseNote } from "./PauseNote";
 import { StartPanel } from "./StartPanel";
 
+const TIPS: Tip[] = [
+  { icon: "microphone", text: "Keep the phone close to whoever is speaking." },
+  {
+    icon: "hand-pointer",
+    text: "Press and hold a caption to check it with the speaker, copy it or bookmark it.",
+  },
+  { icon: "user-edit", text: "Tap a speaker's label to give them a name." },
+];
+
 export function LiveCaptionsScreen(): ReactElement {
   const permission = useMicrophonePermission();
   const isDenied = permission === "denied";
@@ -26,7 +35,7 @@ export function LiveCaptionsScreen(): ReactElement {
   const idleContent = isDenied ? (
     <MicrophoneDenied section="live" />
   ) : (
-    <IdleMessage {...LIVE_TEXT.idle} />
+    <IdleMessage section="live" detail={LIVE_TEXT.idle.detail} tips={TIPS} />
   );
 
   return (
