@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { MIN_TOUCH_TARGET, spacing } from "@sayline/core/design";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
@@ -11,9 +11,11 @@ type Props = { title?: string; color?: string; accessory?: ReactNode };
 /** The top bar of a pushed screen: Back, a centred title, and optional actions. */
 export function ScreenHeader({ title, color, accessory }: Props): ReactElement {
   const navigation = useNavigation();
+  const [accessoryWidth, setAccessoryWidth] = useState(MIN_TOUCH_TARGET);
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" label="Back" color={color} onPress={navigation.goBack} />
+      <View style={[styles.spacer, { width: accessoryWidth - MIN_TOUCH_TARGET }]} />
       {title && (
         <AppText
           variant="rowTitle"
@@ -25,7 +27,12 @@ export function ScreenHeader({ title, color, accessory }: Props): ReactElement {
           {title}
         </AppText>
       )}
-      <View style={styles.accessory}>{accessory}</View>
+      <View
+        style={styles.accessory}
+        onLayout={(event) => setAccessoryWidth(event.nativeEvent.layout.width)}
+      >
+        {accessory}
+      </View>
     </View>
   );
 }
@@ -37,6 +44,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1, textAlign: "center" },
+  // Centres the title against a wide accessory, and shrinks first when the title is long.
+  spacer: { flexShrink: 1000 },
+  title: { flexGrow: 1, flexShrink: 1, textAlign: "center" },
   accessory: { flexDirection: "row", minWidth: MIN_TOUCH_TARGET },
 });
