@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 
 from sayline.speech.audio import SAMPLE_RATE
+from sayline.speech.clip_recognizer import Recognition
 from tests.support.speech import (
     BurstDetector,
     BurstRecognizer,
@@ -121,3 +122,24 @@ def test_improbable_speech_is_ignored():
     assert not any(
         update.finals or update.partial or update.has_unclear_speech for update in updates
     )
+
+
+@pytest.mark.parametrize(
+    "faulty_recognition",
+    [
+        Recognition("Bye. " * 30),
+        Recognition(""),
+        Recognition("So we went to the shop and", 0.9, True),
+    ],
+    ids=["loop", "early end", "token limit"],
+)
+def test_failed_decode_of_a_long_clip_is_retried_in_halves(faulty_recognition):
+    class LongClipFailingRecognizer(BurstRecognizer):
+        def recognize_clip(self, clip, vocabulary=()):
+            is_long = len(clip) > 5 * SAMPLE_RATE
+            return faulty_recognition if is_long else super().recognize_clip(clip)
+
+    stream = open_burst_stream(recognizer=LongClipFailingRecognizer())
+    finals = collect_finals([stream.transcribe_chunk(create_words(10)), stream.flush()])
+
+    assert join_text(finals).split() == ["word"] * 10

@@ -17,6 +17,8 @@ class Recognition:
     confidence: float | None = None
     """Geometric mean of the token probabilities; None if the model does not report them."""
 
+    has_reached_token_limit: bool = False
+
 
 class ClipRecognizer(Protocol):
     """Thread-safe model for one language."""

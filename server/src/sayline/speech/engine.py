@@ -7,6 +7,7 @@ from threading import Lock
 
 import structlog
 from moonshine_voice.errors import MoonshineError
+from threadpoolctl import threadpool_limits
 
 from sayline.speech.clip_recognizer import ClipRecognizer
 from sayline.speech.diarization.encoder import SpeakerEncoder
@@ -27,6 +28,8 @@ logger = structlog.get_logger()
 
 def create_transcriber(models_directory: Path, *, file_thread_count: int) -> Transcriber:
     """Load the bundled models. Call it after a fork: ONNX Runtime sessions do not survive one."""
+    # BLAS threads spin after each small matrix product, which costs a fifth of the live CPU time.
+    threadpool_limits(1, user_api="blas")
     return SpeechEngine(ModelStore(models_directory), file_thread_count)
 
 

@@ -1,6 +1,7 @@
 """Turns clips into text, and decides whether they were speech. Live streams and files share it."""
 
 import re
+import zlib
 from collections.abc import Callable, Sequence
 
 import numpy as np
@@ -18,12 +19,16 @@ REQUIRED_CONFIDENCE_RANGE = (0.75, 0.35)
 DEFAULT_CONFIDENCE = 0.4
 # A guess at a short answer misleads more than "unclear speech" does.
 SHORT_ANSWER_SAMPLES = 2 * SAMPLE_RATE
-MIN_SHORT_ANSWER_CONFIDENCE = 0.2
+MIN_SHORT_ANSWER_CONFIDENCE = 0.3
 # What the model writes, often with high confidence, for music and clatter.
 NON_SPEECH_PATTERN = re.compile(
     r"(you|uh|mm\W*hmm|thank you|thank.* for watching)\W*", re.IGNORECASE
 )
 MIN_CLIP_FRAME_COUNT = 4
+MIN_RETRY_SAMPLES = 4 * SAMPLE_RATE
+# Ordinary speech has about 15 bytes of text a second, and a sentence hardly compresses.
+MIN_BYTES_PER_SPEECH_SECOND = 4
+MAX_COMPRESSION_RATIO = 2.4
 EDGE_PADDING_SAMPLES = SAMPLE_RATE // 10
 
 SampleReader = Callable[[int, int], Samples]
@@ -51,7 +56,25 @@ def recognize_speech(
 ) -> str:
     """Return the text of `clip`, or an empty string if it was probably not speech."""
     recognition = recognizer.recognize_clip(prepare_samples(clip, read_samples), vocabulary)
+    if _should_retry(clip, recognition):
+        margin = clip.sample_count // 3
+        parts = clip.split(clip.find_pause(clip.start_sample + margin, clip.end_sample - margin))
+        texts = (recognize_speech(recognizer, part, read_samples, vocabulary) for part in parts)
+        return " ".join(filter(None, texts))
     return recognition.text if _is_speech(clip, recognition) else ""
+
+
+def _should_retry(clip: Clip, recognition: Recognition) -> bool:
+    """Return whether the decoder looped or stopped early. It rarely does so on both halves too."""
+    if clip.sample_count < MIN_RETRY_SAMPLES or not is_certain_speech(clip):
+        return False
+    text = recognition.text.encode()
+    speech_seconds = sum(end - start for start, end in clip.find_speech_regions()) / SAMPLE_RATE
+    return (
+        recognition.has_reached_token_limit
+        or len(text) > MAX_COMPRESSION_RATIO * len(zlib.compress(text))
+        or len(text) < MIN_BYTES_PER_SPEECH_SECOND * speech_seconds
+    )
 
 
 def _is_speech(clip: Clip, recognition: Recognition) -> bool:

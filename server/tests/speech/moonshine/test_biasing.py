@@ -16,7 +16,13 @@ def test_completed_term_keeps_its_bonus():
 
 
 def test_term_at_the_end_of_the_text_keeps_its_bonus():
-    assert compute_state(b" An", b"ika", b"").completed_bonus > 0
+    assert compute_state(b" An", b"ika", b"").bonus > 0
+
+
+def test_repeating_a_term_adds_no_bonus():
+    once = compute_state(b" An", b"ika", b"")
+
+    assert compute_state(b" An", b"ika", b" An", b"ika", b"").bonus == once.bonus
 
 
 def test_bonus_does_not_depend_on_tokenization():

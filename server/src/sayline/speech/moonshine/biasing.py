@@ -12,14 +12,17 @@ MAX_TERM_BONUS = 8.0
 
 @dataclass(frozen=True)
 class BiasState:
-    completed_bonus: float = 0.0
+    completed_terms: frozenset[bytes] = frozenset()
+    """Each counts once, so that repeating a term gains nothing."""
+
     match: bytes = b""
-    """The end of the text, if it is a prefix of a term. It starts with a space."""
+    """The end of the text, if it is a prefix of a term. Dropped if the term is not completed."""
 
     @property
     def bonus(self) -> float:
-        """The bonus of `match` is withdrawn if the term is not completed."""
-        return self.completed_bonus + min(BONUS_PER_BYTE * len(self.match[2:]), MAX_TERM_BONUS)
+        # The leading space and the first letter match too many words to earn a bonus.
+        lengths = (len(text[2:]) for text in self.completed_terms | {self.match})
+        return sum(min(BONUS_PER_BYTE * length, MAX_TERM_BONUS) for length in lengths)
 
 
 class VocabularyBias:
@@ -46,9 +49,9 @@ class VocabularyBias:
     def advance_state(self, state: BiasState, token: int) -> BiasState:
         piece = self._token_table[token]
         if piece and state.match + piece in self._next_tokens:
-            return BiasState(state.completed_bonus, state.match + piece)
+            return BiasState(state.completed_terms, state.match + piece)
         is_term_complete = state.match in self._spellings and not piece[:1].isalnum()
         return BiasState(
-            state.bonus if is_term_complete else state.completed_bonus,
+            state.completed_terms | {state.match} if is_term_complete else state.completed_terms,
             piece if piece in self._next_tokens else b"",
         )

@@ -28,7 +28,10 @@ class MoonshineRecognizer:
         bias = VocabularyBias(self._model.token_table, self._model.token_ids, vocabulary)
         hypothesis = search_beam(self._model.encode_clip(clip), bias)
         tokens = hypothesis.tokens if hypothesis.is_complete else collapse_loop(hypothesis.tokens)
-        return Recognition(decode_tokens(self._model.token_table, tokens), hypothesis.confidence)
+        text = decode_tokens(self._model.token_table, tokens)
+        return Recognition(
+            text, hypothesis.confidence, has_reached_token_limit=not hypothesis.is_complete
+        )
 
     def revise_draft(
         self, clip: Samples, draft: Sequence[DraftWord], fixed_count: int
