@@ -76,7 +76,8 @@ test("acceptance check 9: an edit and a renamed speaker are saved as one revisio
 test("the server accepts a split at the cursor and a merge", async ({ page, user, transcript }) => {
   const field = await openLineField(page, "00:00");
   await field.press("Home");
-  for (const _ of "Welcome, Shivon.") await field.press("ArrowRight");
+  for (let index = 0; index < "Welcome, Shivon.".length; index += 1)
+    await field.press("ArrowRight");
   await getButton(page, "Split at cursor").click();
   await getButton(page, "Merge with next").click();
   await getButton(page, "Done").click();

@@ -79,6 +79,9 @@ test("audio transcript and its editing tools", async ({ page, user }) => {
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await capture(page, "320pt");
   await doubleTextSize(page);
+  // The larger text moves the count of changes into a new element, which needs doubling too.
+  await expect(page.getByText("unsaved changes")).not.toHaveAttribute("data-scaled");
+  await doubleTextSize(page);
   await capture(page, "320pt-large-text");
 });
 

@@ -77,8 +77,11 @@ test("upload progress", async ({ page, user }) => {
     { times: 1 },
   );
   await captureStage(page, "Queued", "queued");
+  await getButton(page, "Dismiss").click({ timeout: JOB_TIMEOUT_MS });
   await captureStage(page, /Processing/, "processing");
-  await captureStage(page, "Ready", "ready");
+  await captureStage(page, "Ready", "ready-toast");
+  await getButton(page, "Dismiss").click();
+  await capture(page, "ready");
 });
 
 test("failed file and file with no speech", async ({ page, user }) => {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { Transcript } from "../library";
+import { cleanText, MAX_SPEAKER_LABEL_LENGTH, MAX_TITLE_LENGTH } from "../live/text";
 
 export const SPEAKER_KEYS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
 export const TYPED_SPEAKER_KEY = "ME";
@@ -42,13 +43,13 @@ export const titleSchema = z
   .string()
   .trim()
   .min(1, "Enter a title.")
-  .max(120, "Use 120 characters or fewer.");
+  .max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`);
 
 export const speakerLabelSchema = z
   .string()
   .trim()
   .min(1, "Enter a name.")
-  .max(40, "Use 40 characters or fewer.");
+  .max(MAX_SPEAKER_LABEL_LENGTH, `Use ${MAX_SPEAKER_LABEL_LENGTH} characters or fewer.`);
 
 export function createDocument({ title, segments, speakers }: Transcript): EditorDocument {
   return {
@@ -67,15 +68,12 @@ export function createDocument({ title, segments, speakers }: Transcript): Edito
   };
 }
 
-/** Removes NUL and unpaired surrogates, which pasted text can hold and the server refuses. */
-function removeInvalidCharacters(text: string): string {
-  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, "$1");
-}
-
-/** Returns the document as it is saved: text is trimmed, and emptied segments are removed. */
+/** Returns the document as it is saved: edited text is cleaned, and emptied segments are removed. */
 export function normalizeDocument(document: EditorDocument): EditorDocument {
   const segments = document.segments
-    .map((segment) => ({ ...segment, text: removeInvalidCharacters(segment.text).trim() }))
+    .map((segment) =>
+      segment.edited ? { ...segment, text: cleanText(segment.text, Infinity) } : segment,
+    )
     .filter((segment) => segment.text !== "");
   return removeUnusedSpeakers({ ...document, segments });
 }

@@ -113,7 +113,7 @@ export function mergeWithNext(document: EditorDocument, segmentId: string) {
 }
 
 /** `cursorIndex` counts UTF-16 code units, as text inputs report it. */
-export function canSplitSegment(segment: EditorSegment, cursorIndex: number): boolean {
+function canSplitSegment(segment: EditorSegment, cursorIndex: number): boolean {
   const { origin, text, startMs, endMs } = segment;
   const isInsideSurrogatePair = (text.codePointAt(cursorIndex - 1) ?? 0) > 0xffff;
   return (

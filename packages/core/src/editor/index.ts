@@ -1,15 +1,9 @@
+export { describeGap } from "../live/text";
 export { type EditorSegment, speakerLabelSchema, titleSchema, TYPED_SPEAKER_KEY } from "./document";
 export { listDraftIds } from "./drafts";
 export type { TranscriptEditor } from "./editor";
-export { canSplitSegment } from "./edits";
-export {
-  describeGap,
-  describeTranscript,
-  describeUnsavedChanges,
-  EDITOR_MESSAGES,
-} from "./messages";
+export { describeTranscript, describeUnsavedChanges, EDITOR_MESSAGES } from "./messages";
 export type { EditorRow, GapRow } from "./rows";
-export type { TextPart } from "./search";
 export {
   type SegmentView,
   type SpeakerSummary,

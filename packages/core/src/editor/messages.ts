@@ -1,6 +1,5 @@
 import { formatCount, formatDate, formatTime } from "../format";
 import { SOURCE_LABELS, type Transcript } from "../library";
-import type { GapRow } from "./rows";
 
 export const EDITOR_MESSAGES = {
   conflict: {
@@ -32,13 +31,6 @@ export const EDITOR_MESSAGES = {
 
 export function describeUnsavedChanges(changeCount: number): string {
   return changeCount === 0 ? "All changes saved" : formatCount(changeCount, "unsaved change");
-}
-
-export function describeGap({ startMs, endMs }: GapRow): string {
-  const [start, end] = [formatTime(startMs), formatTime(endMs)];
-  return start === end
-    ? `No captions for a moment at ${start}`
-    : `No captions from ${start} to ${end}`;
 }
 
 /** Returns a line such as "File · 6 Jan · 1:02:45 · 2 speakers". */

@@ -1,7 +1,6 @@
 import type { Transcript } from "../library";
+import { toMs } from "../live/audio/sampleTime";
 import type { EditorSegment } from "./document";
-
-const SAMPLES_PER_MS = 16;
 
 export type GapRow = { kind: "gap"; id: string; startMs: number; endMs: number };
 export type EditorRow = { kind: "segment"; id: string } | GapRow;
@@ -14,8 +13,8 @@ export function createRows(
   const gaps = uncoveredRanges.map(({ startSample, endSample }): GapRow => ({
     kind: "gap",
     id: `gap-${startSample}`,
-    startMs: Math.floor(startSample / SAMPLES_PER_MS),
-    endMs: Math.ceil(endSample / SAMPLES_PER_MS),
+    startMs: toMs(startSample),
+    endMs: toMs(endSample),
   }));
   const rows: EditorRow[] = [];
   for (const { id, startMs } of segments) {

@@ -111,5 +111,9 @@ export function canMergeWithNext(state: EditorState, segmentId: string): boolean
   const segment = getSegment(state, segmentId);
   const nextSegment = getSegment(state, segmentId, 1);
   if (!segment || !nextSegment || !canMergeSegments(segment, nextSegment)) return false;
-  return !hasGapBetween(segment, nextSegment, state.transcript.uncoveredRanges);
+  const { revision, segments, uncoveredRanges } = state.transcript;
+  const isBackfilled =
+    revision !== state.baseRevision &&
+    segments.some(({ startMs }) => startMs >= segment.endMs && startMs < nextSegment.startMs);
+  return !isBackfilled && !hasGapBetween(segment, nextSegment, uncoveredRanges);
 }

@@ -1,2 +1,2 @@
-export { EXPORT_FORMATS, type ExportFile, type ExportFormat, type SaveFile } from "./download";
+export { EXPORT_FORMATS, type ExportFormat, type SaveFile } from "./download";
 export { useExport } from "./useExport";

@@ -13,6 +13,5 @@ export {
   SPEAKER_COUNT_OPTIONS,
 } from "./limits";
 export { describeUpload, JOB_STEPS, type JobResult } from "./status";
-export type { LocalUpload } from "./UploadList";
 export { UploadsProvider } from "./UploadsProvider";
 export { useUploadForm } from "./useUploadForm";

@@ -35,6 +35,7 @@ export function LeaveSheet({ onLeave, onClose }: LeaveSheetProps): ReactElement 
   const { editor } = useEditorContext();
   const isSaving = useEditorState(editor, (state) => state.saveStatus === "saving");
   const saveError = useEditorState(editor, (state) => state.saveError);
+  const hasDraftWriteFailed = useEditorState(editor, (state) => state.hasDraftWriteFailed);
   const { title, message } = EDITOR_MESSAGES.leave;
   return (
     <Sheet isVisible title={title} onClose={onClose}>
@@ -48,7 +49,9 @@ export function LeaveSheet({ onLeave, onClose }: LeaveSheetProps): ReactElement 
             if (await editor.save()) onLeave();
           }}
         />
-        <Button label="Keep as a draft" variant="outline" disabled={isSaving} onPress={onLeave} />
+        {!hasDraftWriteFailed && (
+          <Button label="Keep as a draft" variant="outline" disabled={isSaving} onPress={onLeave} />
+        )}
         <Button
           label="Discard changes"
           variant="dangerText"

@@ -152,3 +152,16 @@ test("saves pasted text without the characters that the server refuses", async (
   await editor.save();
   expect(getTexts(server.transcript)[1]).toBe("ab 😀");
 });
+
+test("a merge does not cover words that a refetch found in a gap", () => {
+  const segments = createTestSegments([
+    ["A", "First."],
+    ["A", "Backfilled."],
+    ["A", "Last."],
+  ]);
+  const harness = createEditorHarness({ segments: [segments[0]!, segments[2]!] });
+  harness.editor.setTitle("Mine");
+  harness.saveOnAnotherDevice({ segments });
+  harness.editor.receiveTranscript(harness.server.transcript);
+  expect(harness.editor.mergeWithNext("s0")).toBe(false);
+});

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createErrorResponse } from "../../testing";
 import { describeUpload } from "../status";
