@@ -11,11 +11,7 @@ import {
   pressActionKey,
 } from "./support/editor";
 import { expect, test } from "./support/fixtures";
-import {
-  createNumberedLines,
-  createTranscriptWithGap,
-  replaceSegments,
-} from "./support/recordings";
+import { createNumberedLines, replaceSegments } from "./support/recordings";
 import { signInOnWeb } from "./support/session";
 
 const RECORDING = createSilence("Lecture.wav", 100);

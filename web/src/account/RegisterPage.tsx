@@ -5,8 +5,8 @@ import {
   useAuth,
 } from "@sayline/core/account";
 
-import { TextField } from "../ui/TextField";
 import { AccountForm, AccountLink } from "./AccountForm";
+import { EmailField } from "./EmailField";
 import { PasswordField } from "./PasswordField";
 
 export function RegisterPage() {
@@ -30,13 +30,7 @@ export function RegisterPage() {
         </p>
       }
     >
-      <TextField
-        label="Email"
-        type="email"
-        autoComplete="username"
-        error={errors.email?.message}
-        {...form.register("email")}
-      />
+      <EmailField error={errors.email?.message} {...form.register("email")} />
       <PasswordField
         label="Password"
         autoComplete="new-password"

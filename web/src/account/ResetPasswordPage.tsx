@@ -10,6 +10,7 @@ import { useLocation, useNavigate } from "react-router";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/TextField";
 import { AccountForm, AccountLink } from "./AccountForm";
+import { EmailField } from "./EmailField";
 import { PasswordField } from "./PasswordField";
 
 export function ResetPasswordPage() {
@@ -45,13 +46,7 @@ function RequestCodeStep({ onCodeSent }: { onCodeSent: (email: string) => void }
       submission={submission}
       footer={<AccountLink to="/sign-in">Back to sign in</AccountLink>}
     >
-      <TextField
-        label="Email"
-        type="email"
-        autoComplete="username"
-        error={form.formState.errors.email?.message}
-        {...form.register("email")}
-      />
+      <EmailField error={form.formState.errors.email?.message} {...form.register("email")} />
     </AccountForm>
   );
 }

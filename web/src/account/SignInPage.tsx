@@ -7,8 +7,8 @@ import {
 } from "@sayline/core/account";
 
 import { Banner } from "../ui/Banner";
-import { TextField } from "../ui/TextField";
 import { AccountForm, AccountLink } from "./AccountForm";
+import { EmailField } from "./EmailField";
 import { PasswordField } from "./PasswordField";
 
 export function SignInPage() {
@@ -38,13 +38,7 @@ export function SignInPage() {
       }
     >
       {signOutReason && <Banner tone="info" message={SIGN_OUT_MESSAGES[signOutReason]} />}
-      <TextField
-        label="Email"
-        type="email"
-        autoComplete="username"
-        error={errors.email?.message}
-        {...form.register("email")}
-      />
+      <EmailField error={errors.email?.message} {...form.register("email")} />
       <PasswordField
         label="Password"
         autoComplete="current-password"

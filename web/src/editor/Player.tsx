@@ -48,6 +48,7 @@ export function Player() {
         <div className={styles.controls}>
           <Menu
             label="Speed"
+            align="start"
             items={PLAYBACK_SPEEDS.map((option) => ({
               label: `${option}×`,
               detail: option === speed ? "Current" : undefined,

@@ -36,6 +36,7 @@ export function SpeakerMenu({ view, isEditable }: { view: SegmentView; isEditabl
   return (
     <Menu
       label="Change speaker"
+      align="start"
       items={items}
       renderTrigger={(triggerProps) => (
         <button type="button" title="Change speaker" {...labelProps} {...triggerProps}>

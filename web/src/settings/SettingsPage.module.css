@@ -19,6 +19,10 @@
   overflow: hidden;
 }
 
+.preview p {
+  max-width: 12em;
+}
+
 .fields {
   display: grid;
   gap: 20px;

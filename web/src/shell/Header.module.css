@@ -50,6 +50,11 @@
   font-size: var(--font-section-header);
 }
 
+.liveBadge:not([data-tone="normal"]) {
+  background: var(--danger-soft);
+  color: var(--danger);
+}
+
 @media (width < 700px) {
   .header {
     padding-top: 4px;

@@ -1,18 +1,17 @@
 import { useLiveState } from "@sayline/core/live";
-import { NavLink } from "react-router";
+import { NavLink, useMatch } from "react-router";
 
 import { Brand } from "./Brand";
 import styles from "./Header.module.css";
 
 export function Header() {
-  const isCaptioning = useLiveState((state) => state.phase === "running");
   return (
     <header className={styles.header}>
       <Brand />
       <nav className={styles.navigation} aria-label="Main">
         <NavLink to="/captions" className={styles.link}>
           Live captions
-          {isCaptioning && <span className={styles.liveBadge}>On</span>}
+          <LiveBadge />
         </NavLink>
         <NavLink to="/library" className={styles.link}>
           Library
@@ -25,5 +24,19 @@ export function Header() {
         </NavLink>
       </nav>
     </header>
+  );
+}
+
+/** Shows on the other pages that captions are running, or what is holding them up. */
+function LiveBadge() {
+  const isRunning = useLiveState((state) => state.phase === "running");
+  const tone = useLiveState((state) => state.status.tone);
+  const label = useLiveState((state) => state.status.label);
+  const isLivePage = useMatch("/captions") !== null;
+  if (!isRunning || isLivePage) return null;
+  return (
+    <span className={styles.liveBadge} data-tone={tone}>
+      {tone === "normal" ? "On" : label}
+    </span>
   );
 }

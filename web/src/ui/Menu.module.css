@@ -21,6 +21,10 @@
     bottom span-all;
 }
 
+.start {
+  position-area: bottom span-right;
+}
+
 .item {
   display: flex;
   align-items: center;

@@ -22,6 +22,8 @@ interface TriggerProps {
 interface MenuProps {
   label: string;
   items: readonly MenuItem[];
+  /** The edge of the trigger that the menu lines up with. */
+  align?: "start" | "end";
   renderTrigger: (triggerProps: TriggerProps) => ReactNode;
 }
 
@@ -42,7 +44,7 @@ function moveFocus(event: KeyboardEvent<HTMLElement>) {
 }
 
 /** A menu on the native popover, which handles Escape, outside clicks and focus return. */
-export function Menu({ label, items, renderTrigger }: MenuProps) {
+export function Menu({ label, items, align = "end", renderTrigger }: MenuProps) {
   const menuId = useId();
   const menuRef = useRef<HTMLDivElement>(null);
   const [isOpen, setIsOpen] = useState(false);
@@ -57,7 +59,7 @@ export function Menu({ label, items, renderTrigger }: MenuProps) {
         popover="auto"
         role="menu"
         aria-label={label}
-        className={styles.menu}
+        className={joinClassNames(styles.menu, align === "start" && styles.start)}
         onToggle={(event) => {
           setIsOpen(event.newState === "open");
           if (event.newState === "open") event.currentTarget.querySelector("button")?.focus();

@@ -31,6 +31,7 @@
 
 .message {
   max-width: 44ch;
+  text-wrap: balance;
   color: var(--secondary-text);
 }
 
