@@ -2,6 +2,8 @@
 
 from enum import StrEnum
 
+from sayline.media.storage import is_disk_full
+
 
 class FailureCause(StrEnum):
     EMPTY_FILE = "empty_file"
@@ -44,3 +46,11 @@ class JobFailedError(Exception):
     def __init__(self, cause: FailureCause) -> None:
         super().__init__(f"Job failed with cause {cause}")
         self.cause = cause
+
+
+def get_failure_cause(error: Exception) -> FailureCause:
+    if isinstance(error, JobFailedError):
+        return error.cause
+    if isinstance(error, OSError) and is_disk_full(error):
+        return FailureCause.STORAGE_FULL
+    return FailureCause.PROCESSING_FAILED

@@ -11,7 +11,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from sayline.database import SessionFactory
-from sayline.jobs.failures import FailureCause, JobFailedError
+from sayline.jobs.failures import FailureCause, JobFailedError, get_failure_cause
 from sayline.jobs.heartbeat import Heartbeat
 from sayline.jobs.leases import Lease, LeaseLostError, claim_next_job, end_job, lock_leased_job
 from sayline.jobs.service import has_waiting_job, mark_failed
@@ -24,7 +24,6 @@ from sayline.media.storage import (
     WAVEFORM_NAME,
     MediaStorage,
     delete_directory,
-    is_disk_full,
 )
 from sayline.preferences.service import load_preferences
 from sayline.speech.audio import PCM_SAMPLE_BYTES, SAMPLES_PER_MS
@@ -61,33 +60,31 @@ class JobRunner:
         log = logger.bind(transcript_id=str(lease.transcript_id))
         log.info("job_started")
         try:
-            cause = self._run_job(lease)
-            if cause is not None:
+            self._run_job(lease)
+            log.info("job_succeeded")
+        except OperationalError:
+            raise
+        except Exception as error:
+            cause = get_failure_cause(error)
+            try:
                 self._publish_failure(lease, cause)
-            log.info("job_ended", failure_cause=cause)
-        except LeaseLostError:
-            log.info("job_abandoned")
+            except LeaseLostError:
+                # Whatever the error was, deletion or reassignment may have caused it.
+                log.info("job_abandoned")
+            else:
+                is_unexpected = cause is FailureCause.PROCESSING_FAILED
+                log.warning("job_failed", cause=cause, exc_info=is_unexpected)
         return True
 
-    def _run_job(self, lease: Lease) -> FailureCause | None:
+    def _run_job(self, lease: Lease) -> None:
         directory = self.storage.get_work_directory(lease.user_id, lease.transcript_id, lease.token)
+        directory.mkdir()  # Without parents, so that a deleted directory stays deleted.
         try:
-            directory.mkdir()  # Without parents, so that a deleted directory stays deleted.
             with Heartbeat(self.session_factory, lease) as heartbeat:
                 captions = self._process_media(lease, directory, heartbeat)
             self._publish_result(lease, directory, captions)
-        except (LeaseLostError, OperationalError):
-            raise
-        except JobFailedError as error:
-            return error.cause
-        except Exception as error:
-            if isinstance(error, OSError) and is_disk_full(error):
-                return FailureCause.STORAGE_FULL
-            logger.exception("job_raised", transcript_id=str(lease.transcript_id))
-            return FailureCause.PROCESSING_FAILED
         finally:
             delete_directory(directory)
-        return None
 
     def _process_media(
         self, lease: Lease, directory: Path, heartbeat: Heartbeat

@@ -44,6 +44,7 @@ def retry_playback_copies(session: Session) -> None:
     """Queue the copies whose job failed, for example on a full disk. They have no Retry button."""
     lacks_copy = (
         (Transcript.status == TranscriptStatus.READY)
+        & Transcript.save_audio
         & Transcript.media_path.is_not(None)
         & ~Transcript.has_playback_copy
     )

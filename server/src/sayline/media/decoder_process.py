@@ -11,9 +11,8 @@ import sys
 from collections.abc import Callable
 from pathlib import Path
 
-from sayline.jobs.failures import FailureCause, JobFailedError
+from sayline.jobs.failures import FailureCause, JobFailedError, get_failure_cause
 from sayline.media.decoder import decode_file
-from sayline.media.storage import is_disk_full
 
 TIMEOUT_SECONDS = 30 * 60
 MEMORY_LIMIT_BYTES = 1024**3
@@ -58,14 +57,10 @@ def decode_with_limits(source: Path, pcm_path: Path, timeout_seconds: float) -> 
     try:
         with pcm_path.open("wb") as output:
             media_type = decode_file(source, output, print_progress)
-    except JobFailedError as error:
-        print("failure", error.cause, flush=True)
     except MemoryError:
         print("failure", FailureCause.DECODE_LIMIT_EXCEEDED, flush=True)
-    except OSError as error:
-        if not is_disk_full(error):
-            raise
-        print("failure", FailureCause.STORAGE_FULL, flush=True)
+    except (JobFailedError, OSError) as error:
+        print("failure", get_failure_cause(error), flush=True)
     else:
         print("media_type", media_type, flush=True)
 
