@@ -1,3 +1,5 @@
+from dataclasses import astuple
+
 import numpy as np
 import pytest
 
@@ -34,6 +36,19 @@ def test_speaker_count_is_estimated(speaker_count):
 
 def test_four_hours_of_two_people_give_two_speakers():
     windows, speakers = create_windows([0, 1] * 1125)
+
+    assert is_same_partition(cluster_windows(windows, None), speakers)
+
+
+def test_looped_recording_has_the_speakers_of_one_copy():
+    windows, speakers = create_windows([0, 1] * 2)
+    looped = EmbeddedWindows(*(np.concatenate([values] * 20) for values in astuple(windows)))
+
+    assert is_same_partition(cluster_windows(looped, None), np.tile(speakers, 20))
+
+
+def test_brief_speaker_with_a_distinct_voice_is_kept_in_a_long_recording():
+    windows, speakers = create_windows([0] * 200 + [1] * 4 + [0] * 200)
 
     assert is_same_partition(cluster_windows(windows, None), speakers)
 

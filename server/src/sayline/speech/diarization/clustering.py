@@ -1,10 +1,10 @@
-"""Groups a recording's windows by speaker, in time linear in their count.
+"""Groups a recording's windows by speaker.
 
 It starts from more clusters than speakers. It then alternates between reassigning all windows
 with a Viterbi pass and merging two clusters, until the remaining clusters are distinct voices.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 from numpy.typing import NDArray
@@ -19,6 +19,9 @@ SECONDS_PER_INITIAL_CLUSTER = 4
 MAX_LINKAGE_WINDOW_COUNT = 2000
 MIN_SPEAKER_SECONDS = 2.0
 REASSIGNMENT_COUNT = 2
+REPEATED_AUDIO_SIMILARITY = 0.96
+COMPARISON_BLOCK_SIZE = 256
+CALIBRATION_SECONDS = 300
 # The cost of a speaker change, in cosine similarity times seconds.
 CHANGE_COST_IN_SPEECH = 0.1
 CHANGE_COST_AT_PAUSE = 0.03
@@ -44,6 +47,7 @@ def cluster_windows(windows: EmbeddedWindows, speaker_count: int | None) -> Labe
     """Return a cluster index per window. `speaker_count=None` estimates the count."""
     min_count = speaker_count or 1
     labels = _create_initial_clusters(windows, min_count)
+    distinct_windows = _discount_repeats(windows)
     while True:
         for _ in range(REASSIGNMENT_COUNT):
             reassigned = _reassign_windows(windows, labels)
@@ -51,7 +55,7 @@ def cluster_windows(windows: EmbeddedWindows, speaker_count: int | None) -> Labe
                 labels = reassigned
         if labels.max() + 1 <= min_count:
             return labels
-        pair = _select_merge(windows, labels, speaker_count or MAX_SPEAKER_COUNT)
+        pair = _select_merge(distinct_windows, labels, speaker_count or MAX_SPEAKER_COUNT)
         if pair is None:
             return labels
         labels = _renumber_labels(np.where(labels == pair[0], pair[1], labels))
@@ -59,6 +63,17 @@ def cluster_windows(windows: EmbeddedWindows, speaker_count: int | None) -> Labe
 
 def _renumber_labels(labels: Labels) -> Labels:
     return np.unique(labels, return_inverse=True)[1]
+
+
+def _discount_repeats(windows: EmbeddedWindows) -> EmbeddedWindows:
+    """Count audio that recurs, such as a recorded announcement, once.
+
+    Otherwise the copies of one atypical window would look like a speaker with a distinct voice.
+    """
+    embeddings = windows.embeddings
+    blocks = np.array_split(embeddings, len(embeddings) // COMPARISON_BLOCK_SIZE + 1)
+    copy_counts = [(block @ embeddings.T >= REPEATED_AUDIO_SIMILARITY).sum(1) for block in blocks]
+    return replace(windows, seconds=windows.seconds / np.concatenate(copy_counts).clip(min=1))
 
 
 def _create_initial_clusters(windows: EmbeddedWindows, min_count: int) -> Labels:
@@ -105,7 +120,10 @@ def _select_merge(
     """Return the two clusters to merge, or None if all are distinct speakers."""
     sums, seconds = windows.sum_clusters(labels)
     centroids = normalize_rows(sums)
-    similarities = correct_similarity(centroids @ centroids.T, seconds[:, None], seconds)
+    # A speaker's atypical windows grow with the recording, so past a length only shares count.
+    scale = min(1, CALIBRATION_SECONDS / seconds.sum())
+    evidence = np.maximum(seconds * scale, np.minimum(seconds, MIN_SPEAKER_SECONDS))
+    similarities = correct_similarity(centroids @ centroids.T, evidence[:, None], evidence)
     np.fill_diagonal(similarities, -1)
     if similarities.max() >= SAME_SPEAKER_SIMILARITY:
         return divmod(int(similarities.argmax()), len(seconds))

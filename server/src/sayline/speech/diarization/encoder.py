@@ -30,7 +30,7 @@ class SpeakerEncoder:
     def __init__(self) -> None:
         state = read_model_state(locate_package_file("resemblyzer", "resemblyzer/pretrained.pt"))
         self._session = create_inference_session(build_encoder_graph(state))
-        self._projection = state["linear.weight"].T.copy()
+        self._projection = state["linear.weight"].copy()
         self._bias = state["linear.bias"].copy()
 
     def embed_windows(
@@ -48,7 +48,9 @@ class SpeakerEncoder:
             batch[: len(frames), index] = frames
         (outputs,) = self._session.run(None, {INPUT_NAME: batch})
         hidden_states = outputs[lengths - 1, np.arange(len(inputs))]
-        return normalize_rows(np.maximum(hidden_states @ self._projection + self._bias, 0))
+        # Unlike the @ operator, einsum does not start BLAS threads.
+        projected = np.einsum("bi,oi->bo", hidden_states, self._projection) + self._bias
+        return normalize_rows(np.maximum(projected, 0))
 
 
 def _prepare_input(window: Samples, min_frame_count: int) -> MelFrames:

@@ -7,6 +7,7 @@ from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from scipy.fft import rfft, rfftfreq
 from scipy.signal import get_window
+from scipy.sparse import csr_array
 
 from sayline.speech.audio import SAMPLE_RATE, Samples
 
@@ -24,7 +25,8 @@ MelFrames = NDArray[np.float32]
 
 
 @cache
-def _create_filter_bank() -> NDArray[np.float32]:
+def _create_filter_bank() -> "csr_array[np.float32]":
+    """Sparse, because a dense product wakes the BLAS thread pool, whose threads then spin."""
     max_mel = LINEAR_LIMIT_MEL + np.log(SAMPLE_RATE / 2 / LINEAR_LIMIT_HZ) / LOG_STEP_PER_MEL
     mels = np.linspace(0, max_mel, BAND_COUNT + 2)
     edges_hz = LINEAR_LIMIT_HZ * np.where(
@@ -37,12 +39,13 @@ def _create_filter_bank() -> NDArray[np.float32]:
         np.interp(frequencies, edges, [0, 2 / (edges[2] - edges[0]), 0])
         for edges in sliding_window_view(edges_hz, 3)
     ]
-    return np.stack(filters, axis=1).astype(np.float32)
+    return csr_array(np.array(filters, np.float32))
 
 
 def compute_mel_frames(samples: Samples) -> MelFrames:
     padded = np.pad(samples, FFT_SAMPLES // 2)
     frames = sliding_window_view(padded, FFT_SAMPLES)[::FRAME_SAMPLES]
     spectrum = rfft(frames * get_window("hann", FFT_SAMPLES).astype(np.float32))
-    mel_frames: MelFrames = (spectrum.real**2 + spectrum.imag**2) @ _create_filter_bank()
+    power = spectrum.real**2 + spectrum.imag**2
+    mel_frames: MelFrames = (_create_filter_bank() @ power.T).T
     return mel_frames
