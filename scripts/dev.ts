@@ -12,7 +12,7 @@ const WEB_URL = "http://localhost:5173";
 const PREVIEW_PORT = 8082;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
-const CELERY_WORKER = "celery --app sayline.worker worker";
+const CELERY_WORKER = "celery --quiet --app sayline.worker worker";
 
 function prepareDatabase(): void {
   if (!existsSync("server/.venv")) {
@@ -28,7 +28,9 @@ function prepareDatabase(): void {
 }
 
 function createServerCommand(name: string, command: string): ConcurrentlyCommandInput {
-  return { name, command: `pdm run ${command}`, cwd: "server", env: { CORS_ORIGINS: PREVIEW_URL } };
+  // Request logs would scroll Expo's QR code out of view.
+  const env = { CORS_ORIGINS: PREVIEW_URL, LOG_LEVEL: process.env.LOG_LEVEL ?? "WARNING" };
+  return { name, command: `pdm run ${command}`, cwd: "server", env };
 }
 
 function startProcesses(isPreview: boolean): void {
