@@ -13,5 +13,5 @@ test("the header shows on another page that running captions went offline", asyn
   await openPage(page, "Settings");
   await page.context().setOffline(true);
 
-  await expect(page.getByRole("navigation", { name: "Main" })).toContainText("Offline");
+  await expect(page.getByRole("navigation", { name: "Main" })).toContainText("No captions");
 });
