@@ -99,15 +99,14 @@ class PartialDecoder:
 def _count_stable_words(previous: Sequence[DraftWord], current: Sequence[DraftWord]) -> int:
     """Count the leading words that both decodes have, or that are complete and probable."""
     for index in range(max(0, len(current) - MAX_HIDDEN_WORD_COUNT), len(current)):
-        word = current[index]
-        is_agreed = index < len(previous) and _normalize_word(previous[index]) == _normalize_word(
-            word
-        )
-        is_probable = index < len(current) - 1 and word.probability >= STABLE_WORD_PROBABILITY
+        word, is_last = current[index], index == len(current) - 1
+        is_agreed = index < len(previous) and _is_same_word(previous[index], word)
+        is_probable = not is_last and word.probability >= STABLE_WORD_PROBABILITY
         if not (is_agreed or is_probable):
             return index
     return len(current)
 
 
-def _normalize_word(word: DraftWord) -> str:
-    return re.sub(r"\W", "", word.text).lower()
+def _is_same_word(first: DraftWord, second: DraftWord) -> bool:
+    """Compare without case and punctuation, which change as the sentence goes on."""
+    return re.sub(r"\W", "", first.text).lower() == re.sub(r"\W", "", second.text).lower()
