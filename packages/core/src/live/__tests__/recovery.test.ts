@@ -104,6 +104,13 @@ describe("reconnection", () => {
     expect(live.shownWords).toEqual(live.microphone.spokenWords);
   });
 
+  it("keeps a working connection when the thread was blocked past its timeout", async () => {
+    const live = await startSession();
+    live.clock.suspend(6000);
+    await live.clock.advance(3000);
+    expect(live.socketCount).toBe(1);
+  });
+
   it("backs off while the server refuses connections", async () => {
     const live = await startSession();
     live.server.network = "refusing";

@@ -11,6 +11,9 @@ const ATTEMPT_TIMEOUT_MS = 8000;
 const MAX_RECONNECT_DELAY_MS = 4000;
 /** A connection that fails sooner keeps increasing the backoff. */
 const STABLE_CONNECTION_MS = 15_000;
+/** After ticks this far apart, messages may be queued behind the tick, so timeouts get a grace period. */
+const BLOCKED_THREAD_MS = 2000;
+const QUEUED_MESSAGE_GRACE_MS = 1000;
 
 export interface ChannelListener {
   onMessage(message: ServerMessage): void;
@@ -30,6 +33,8 @@ export class LiveChannel {
   private attempt: Attempt | null = null;
   private failureCount = 0;
   private nextAttemptAt = 0;
+  private lastTickAt = Infinity;
+  private unblockedAt = -Infinity;
   private isClosing = false;
   private onClosed: (() => void) | null = null;
 
@@ -58,7 +63,10 @@ export class LiveChannel {
 
   /** Call several times a second. */
   tick(): void {
+    if (this.now - this.lastTickAt >= BLOCKED_THREAD_MS) this.unblockedAt = this.now;
+    this.lastTickAt = this.now;
     if (this.attempt) {
+      if (this.now - this.unblockedAt < QUEUED_MESSAGE_GRACE_MS) return;
       const isExpired = this.attemptAgeMs >= ATTEMPT_TIMEOUT_MS;
       if (this.readyConnection?.isUnresponsive ?? isExpired) this.failAttempt();
     } else if (!this.isClosing && this.now >= this.nextAttemptAt) {

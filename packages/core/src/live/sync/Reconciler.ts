@@ -60,7 +60,6 @@ export class Reconciler {
         try {
           resolve(await claim.sync.complete());
         } catch (error) {
-          this.publishUnsentCount();
           resolve("pending");
           throw error;
         }
@@ -70,6 +69,7 @@ export class Reconciler {
       claim.completion?.cancel();
       claim.completion = new RetryingTask(attempt, devices.clock, getRandom);
       claim.completion.request();
+      this.publishUnsentCount();
     });
   }
 
@@ -119,7 +119,6 @@ export class Reconciler {
       }
       this.claims.set(transcriptId, { sync: this.createSync(entry), releaseLock });
       void this.complete(transcriptId);
-      this.publishUnsentCount();
     }
   }
 
