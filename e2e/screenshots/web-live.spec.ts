@@ -85,15 +85,17 @@ test("reading", async ({ user, launchCaptions }) => {
   await expect(page.getByText("Someone said")).toBeHidden();
 
   await captions.getButton("Text").click();
-  await page.getByRole("radio", { name: "Light" }).check();
+  await page.getByRole("radio", { name: "Light", exact: true }).check();
   await saveScreenshot(page, "web/live-style-panel");
   await page.getByRole("radio", { name: "Contrast" }).check();
   await page.keyboard.press("Escape");
 
   await sendVisit(captions, socket);
+  await sendVisit(captions, socket);
   await captions.getButton("Full screen").click();
   await expect(page.locator(":fullscreen")).toHaveCount(1);
   await captions.list.evaluate((list) => list.scrollTo(0, 0));
+  await expect(captions.getButton("Jump to latest")).toBeVisible();
   await saveScreenshot(page, "web/live-full-screen-scrolled");
 });
 

@@ -28,6 +28,21 @@ test("the view stays put after scrolling up, until Jump to latest", async ({ lau
   await expect(captions.finals.last()).toBeInViewport();
 });
 
+test("a long session follows the latest caption and can still reach the first", async ({
+  launchCaptions,
+}) => {
+  const captions = await launchCaptions();
+  const socket = await startScripted(captions);
+  for (let index = 0; index < 120; index++) {
+    socket.sendFinal(`Sentence ${index}.`);
+    if (index % 10 === 9) await expect(captions.getButton(`Sentence ${index}.`)).toBeInViewport();
+  }
+
+  await captions.getButton("Show earlier captions").click();
+  await expect(captions.getButton("Sentence 20.")).toBeInViewport();
+  await expect(captions.finals.first()).toHaveText("Sentence 0.");
+});
+
 test("Pause holds new captions back until Resume", async ({ launchCaptions }) => {
   const captions = await launchCaptions();
   const socket = await startScripted(captions);

@@ -1,5 +1,5 @@
 import { synthesizeSpeech } from "../../support/speech";
-import { getText } from "./CaptionsPage";
+import { type CaptionsPage, getText } from "./CaptionsPage";
 import { expect, test } from "./fixtures";
 
 const SPEECH =
@@ -11,18 +11,17 @@ const SPEECH_BLOCK_COUNT = 10;
 const findKeywords = (text: string) => text.toLowerCase().match(/morning|coat|dinner/g);
 
 test.describe("with Save audio on and a network that goes silent", () => {
-  test("the missed words are filled in once and in order", async ({
-    user,
-    launchCaptions,
-    stallingProxy,
-  }) => {
-    const speech = await synthesizeSpeech(user, SPEECH);
-    const captions = await launchCaptions({ microphoneWav: speech });
+  let captions: CaptionsPage;
+
+  test.beforeEach(async ({ user, launchCaptions, stallingProxy }) => {
+    captions = await launchCaptions({ microphoneWav: await synthesizeSpeech(user, SPEECH) });
     await captions.open(stallingProxy.origin);
     await captions.enableSaveAudio();
     await captions.start();
-
     stallingProxy.stall();
+  });
+
+  test("the missed words are filled in once and in order", async ({ stallingProxy }) => {
     await expect(captions.page.getByRole("alert")).toContainText("Offline — captions paused");
     await expect.poll(() => captions.countRecordedBlocks()).toBeGreaterThan(SPEECH_BLOCK_COUNT);
     stallingProxy.resume();
@@ -36,16 +35,8 @@ test.describe("with Save audio on and a network that goes silent", () => {
   });
 
   test("a session whose tab was closed is finished at the next visit", async ({
-    user,
-    launchCaptions,
     stallingProxy,
   }) => {
-    const speech = await synthesizeSpeech(user, SPEECH);
-    const captions = await launchCaptions({ microphoneWav: speech });
-    await captions.open(stallingProxy.origin);
-    await captions.enableSaveAudio();
-    await captions.start();
-    stallingProxy.stall();
     await expect.poll(() => captions.countRecordedBlocks()).toBeGreaterThan(SPEECH_BLOCK_COUNT);
 
     const nextPage = await captions.page.context().newPage();

@@ -11,6 +11,7 @@ import { CaptionList } from "./stage/CaptionList";
 import { Stage } from "./stage/Stage";
 import { TextPanel } from "./stage/TextPanel";
 import { Toolbar } from "./stage/Toolbar";
+import { useProblemTitle } from "./useProblemTitle";
 import { useWakeLock } from "./useWakeLock";
 
 export function SessionView() {
@@ -18,11 +19,11 @@ export function SessionView() {
   const [isTextPanelOpen, setIsTextPanelOpen] = useState(false);
   const [openedRow, setOpenedRow] = useState<CaptionTextRow | null>(null);
   const [namedRow, setNamedRow] = useState<CaptionTextRow | null>(null);
-  const rows = useLiveState((state) => state.rows);
 
   // The tab's title is all that shows of the page while it is in the background.
+  const problemTitle = useProblemTitle();
   const headline = useLiveState(
-    ({ attentionAlert, notice, status }) => attentionAlert?.label ?? notice?.title ?? status.label,
+    ({ attentionAlert, status }) => attentionAlert?.label ?? problemTitle ?? status.label,
   );
   usePageTitle(`${headline} · Live captions`);
   useWakeLock();
@@ -33,7 +34,7 @@ export function SessionView() {
     <div ref={viewRef} className={styles.view}>
       <h1 className="visually-hidden">Live captions</h1>
       <Stage>
-        <CaptionList rows={rows} onOpenCaption={setOpenedRow} onNameSpeaker={setNamedRow} />
+        <CaptionList onOpenCaption={setOpenedRow} onNameSpeaker={setNamedRow} />
         <Toolbar
           fullScreenRef={viewRef}
           isTextPanelOpen={isTextPanelOpen}

@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { useToast } from "../ui/Toast";
 import { TitleDialog } from "./dialogs/TitleDialog";
 import { FloatingStage } from "./stage/FloatingStage";
+import { useProblemTitle } from "./useProblemTitle";
 import { createWebDevices, useWebDevices, WebDevicesContext } from "./webDevices";
 
 /** Holds the session above the routes, so that captions continue on every page. */
@@ -23,7 +24,8 @@ export function WebLiveProvider({ children }: { children: ReactNode }) {
 }
 
 function SessionOverlays() {
-  const { microphone, floatingWindow } = useWebDevices();
+  const { microphone, haptics, floatingWindow } = useWebDevices();
+  const { hasTabEnded } = useStore(microphone.store);
   const { openWindow } = useStore(floatingWindow.store);
   const phase = useLiveState((state) => state.phase);
   const isCapturing = phase === "starting" || phase === "running";
@@ -32,6 +34,11 @@ function SessionOverlays() {
   useEffect(() => {
     if (isCapturing) return () => microphone.releaseTab();
   }, [isCapturing, microphone]);
+
+  // While the microphone still delivers sound, the session cannot tell that the tab has gone.
+  useEffect(() => {
+    if (hasTabEnded) haptics.vibrate("warning");
+  }, [hasTabEnded, haptics]);
 
   // The floating window stays until the title is given, to show why a session ended by itself.
   useEffect(() => {
@@ -58,7 +65,7 @@ function useAlertsOnOtherPages() {
   const showToast = useToast();
   const navigate = useNavigate();
   const isLivePage = useMatch("/captions") !== null;
-  const noticeTitle = useLiveState((state) => state.notice?.title);
+  const problemTitle = useProblemTitle();
   const attentionAlert = useLiveState((state) => state.attentionAlert);
 
   const showAlert = useEffectEvent((message: string, isError: boolean) => {
@@ -66,8 +73,8 @@ function useAlertsOnOtherPages() {
     if (!isLivePage) showToast({ message, isError, action });
   });
   useEffect(() => {
-    if (noticeTitle) showAlert(noticeTitle, true);
-  }, [noticeTitle]);
+    if (problemTitle) showAlert(problemTitle, true);
+  }, [problemTitle]);
   useEffect(() => {
     if (attentionAlert) showAlert(attentionAlert.label, false);
   }, [attentionAlert]);

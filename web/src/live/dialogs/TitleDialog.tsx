@@ -6,24 +6,22 @@ import { Button } from "../../ui/Button";
 import { ConfirmDialog } from "../../ui/ConfirmDialog";
 import { Dialog, DialogActions } from "../../ui/Dialog";
 import { TextField } from "../../ui/TextField";
-import { useToast } from "../../ui/Toast";
 import { NoticeBanner } from "../stage/NoticeBanner";
 
-const { titlePrompt, discardPrompt, savedOnDevice } = LIVE_TEXT;
+const { titlePrompt, discardPrompt } = LIVE_TEXT;
 
 /** Closing the dialog saves, so that Escape never loses a transcript. */
 export function TitleDialog() {
   const { save, discard } = useLiveActions();
   const navigate = useNavigate();
-  const showToast = useToast();
   const isSaving = useLiveState((state) => state.phase === "saving");
   const [title, setTitle] = useState(useLiveState((state) => state.defaultTitle));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   async function saveTranscript() {
     const result = await save(title);
-    if (result?.isSynced) await navigate(`/library/${result.transcriptId}`);
-    else if (result) showToast({ message: savedOnDevice });
+    // The live page lists the sessions that are still waiting for the server.
+    if (result) await navigate(result.isSynced ? `/library/${result.transcriptId}` : "/captions");
   }
 
   if (isConfirmingDiscard) {

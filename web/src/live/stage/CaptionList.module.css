@@ -25,6 +25,21 @@
   scrollbar-width: thin;
 }
 
+/* Anchoring would scroll up as old rows are dropped, which reads as the user scrolling. */
+.following {
+  overflow-anchor: none;
+}
+
+.earlierButton {
+  display: block;
+  min-height: 44px;
+  margin: auto;
+  padding: 0 20px;
+  border-radius: var(--radius-pill);
+  background: var(--stage-control);
+  font-size: 1rem;
+}
+
 .content {
   margin-top: auto;
   padding: 16px var(--stage-inset) 0.7em;

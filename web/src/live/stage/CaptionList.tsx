@@ -1,18 +1,14 @@
-import {
-  type CaptionRow,
-  describePause,
-  LIVE_TEXT,
-  useLiveActions,
-  useLiveState,
-} from "@sayline/core/live";
+import { describePause, LIVE_TEXT, useLiveActions, useLiveState } from "@sayline/core/live";
 import { useCaptionStyle } from "@sayline/core/preferences";
 import type { KeyboardEvent } from "react";
 import { FaArrowDown, FaPlay } from "react-icons/fa";
 
 import { getCaptionCss } from "../../settings/captionCss";
+import { joinClassNames } from "../../ui/classNames";
 import styles from "./CaptionList.module.css";
 import { CaptionRowView, GreyCaption, type RowActions } from "./CaptionRowView";
 import { useFollowLatest } from "./useFollowLatest";
+import { useRowWindow } from "./useRowWindow";
 
 const FOCUS_STEPS: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
 
@@ -42,10 +38,16 @@ function PausePill() {
   );
 }
 
-export function CaptionList({ rows, ...rowActions }: { rows: readonly CaptionRow[] } & RowActions) {
+export function CaptionList(rowActions: RowActions) {
+  const rows = useLiveState((state) => state.rows);
   const captionStyle = useCaptionStyle();
   const isPaused = useLiveState((state) => state.isPaused);
-  const { scrollerRef, contentRef, isFollowing, handleScroll, followLatest } = useFollowLatest();
+  const { scrollerRef, contentRef, isFollowing, setIsFollowing, handleScroll } = useFollowLatest();
+  const { visibleRows, hasEarlierRows, showEarlierRows } = useRowWindow(
+    rows,
+    isFollowing,
+    scrollerRef,
+  );
 
   return (
     <div className={styles.frame}>
@@ -55,13 +57,25 @@ export function CaptionList({ rows, ...rowActions }: { rows: readonly CaptionRow
         aria-label="Captions"
         aria-description={rowActions.onOpenCaption && "Use the arrow keys to choose a caption."}
         tabIndex={0}
-        className={styles.scroller}
+        className={joinClassNames(styles.scroller, isFollowing && styles.following)}
         style={getCaptionCss(captionStyle)}
         onScroll={handleScroll}
         onKeyDown={moveFocus}
       >
         <div ref={contentRef} className={styles.content}>
-          {rows.map((row) => (
+          {hasEarlierRows && (
+            <button
+              type="button"
+              className={styles.earlierButton}
+              onClick={() => {
+                setIsFollowing(false);
+                showEarlierRows();
+              }}
+            >
+              Show earlier captions
+            </button>
+          )}
+          {visibleRows.map((row) => (
             <CaptionRowView
               key={row.id}
               row={row}
@@ -78,7 +92,7 @@ export function CaptionList({ rows, ...rowActions }: { rows: readonly CaptionRow
           type="button"
           className={styles.jumpPill}
           onClick={() => {
-            followLatest();
+            setIsFollowing(true);
             scrollerRef.current?.focus();
           }}
         >

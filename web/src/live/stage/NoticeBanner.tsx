@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
+import { TAB_ENDED_TITLE } from "../useProblemTitle";
 import { useWebDevices } from "../webDevices";
 
 function TabEndedBanner({ className }: { className?: string }) {
@@ -17,7 +18,7 @@ function TabEndedBanner({ className }: { className?: string }) {
   return (
     <Banner
       tone="danger"
-      title="The tab is no longer shared"
+      title={TAB_ENDED_TITLE}
       message={message}
       className={className}
       action={

@@ -1,6 +1,6 @@
 .panel {
   position: relative;
-  flex: 0 0 400px;
+  flex: 0 0 448px;
   padding: 8px 20px 24px;
   border-left: 1px solid var(--divider);
   overflow-y: auto;

@@ -31,6 +31,5 @@ export function useFollowLatest() {
     previousScrollTop.current = scrollTop;
   }
 
-  const followLatest = () => setIsFollowing(true);
-  return { scrollerRef, contentRef, isFollowing, handleScroll, followLatest };
+  return { scrollerRef, contentRef, isFollowing, setIsFollowing, handleScroll };
 }
