@@ -9,8 +9,14 @@ from dataclasses import dataclass, replace
 import numpy as np
 from numpy.typing import NDArray
 from scipy.cluster.hierarchy import fcluster, linkage
+from scipy.sparse import csr_array
 
-from sayline.speech.diarization.embeddings import Embeddings, correct_similarity, normalize_rows
+from sayline.speech.diarization.embeddings import (
+    Embeddings,
+    correct_similarity,
+    multiply_rows,
+    normalize_rows,
+)
 
 MAX_SPEAKER_COUNT = 10
 SAME_SPEAKER_SIMILARITY = 0.85
@@ -39,7 +45,7 @@ class EmbeddedWindows:
 
     def sum_clusters(self, labels: Labels) -> tuple[NDArray[np.float64], NDArray[np.float64]]:
         """Return each cluster's sum of duration-weighted embeddings, and its seconds."""
-        weights = np.eye(labels.max() + 1)[:, labels] * self.seconds
+        weights = csr_array((self.seconds, (labels, np.arange(len(labels)))))
         return weights @ self.embeddings, weights.sum(axis=1)
 
 
@@ -72,7 +78,9 @@ def _discount_repeats(windows: EmbeddedWindows) -> EmbeddedWindows:
     """
     embeddings = windows.embeddings
     blocks = np.array_split(embeddings, len(embeddings) // COMPARISON_BLOCK_SIZE + 1)
-    copy_counts = [(block @ embeddings.T >= REPEATED_AUDIO_SIMILARITY).sum(1) for block in blocks]
+    copy_counts = [
+        (multiply_rows(block, embeddings) >= REPEATED_AUDIO_SIMILARITY).sum(1) for block in blocks
+    ]
     return replace(windows, seconds=windows.seconds / np.concatenate(copy_counts).clip(min=1))
 
 
@@ -87,12 +95,14 @@ def _create_initial_clusters(windows: EmbeddedWindows, min_count: int) -> Labels
     count = np.clip(count, min_count + 2, MAX_INITIAL_CLUSTER_COUNT)
     sample_labels = fcluster(linkage(sample, "ward"), count, "maxclust")
     sums = [sample[sample_labels == label].sum(axis=0) for label in np.unique(sample_labels)]
-    return _renumber_labels((embeddings @ normalize_rows(np.array(sums)).T).argmax(axis=1))
+    return _renumber_labels(
+        multiply_rows(embeddings, normalize_rows(np.array(sums))).argmax(axis=1)
+    )
 
 
 def _reassign_windows(windows: EmbeddedWindows, labels: Labels) -> Labels:
     sums, _ = windows.sum_clusters(labels)
-    similarities = windows.embeddings @ normalize_rows(sums).T
+    similarities = multiply_rows(windows.embeddings, normalize_rows(sums))
     # A window is left out of its own centroid, or it would never leave a small cluster.
     own_centroids = normalize_rows(sums[labels] - windows.embeddings * windows.seconds[:, None])
     similarities[np.arange(len(labels)), labels] = (windows.embeddings * own_centroids).sum(axis=1)
@@ -123,7 +133,9 @@ def _select_merge(
     # A speaker's atypical windows grow with the recording, so past a length only shares count.
     scale = min(1, CALIBRATION_SECONDS / seconds.sum())
     evidence = np.maximum(seconds * scale, np.minimum(seconds, MIN_SPEAKER_SECONDS))
-    similarities = correct_similarity(centroids @ centroids.T, evidence[:, None], evidence)
+    similarities = correct_similarity(
+        multiply_rows(centroids, centroids), evidence[:, None], evidence
+    )
     np.fill_diagonal(similarities, -1)
     if similarities.max() >= SAME_SPEAKER_SIMILARITY:
         return divmod(int(similarities.argmax()), len(seconds))

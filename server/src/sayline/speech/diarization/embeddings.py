@@ -18,6 +18,15 @@ def normalize_rows(vectors: NDArray[np.floating]) -> Embeddings:
     return normalized
 
 
+def multiply_rows(first: NDArray[np.floating], second: NDArray[np.floating]) -> Embeddings:
+    """Return `first @ second.T` on the calling thread.
+
+    The @ operator starts BLAS threads, which spin after each call and take CPU from captions.
+    """
+    products: Embeddings = np.einsum("ik,jk->ij", first, second).astype(np.float32)
+    return products
+
+
 def correct_similarity(
     cosines: ArrayLike, first_seconds: ArrayLike, second_seconds: ArrayLike
 ) -> NDArray[np.float64]:

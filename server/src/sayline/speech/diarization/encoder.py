@@ -6,7 +6,7 @@ import numpy as np
 
 from sayline.speech.audio import Samples
 from sayline.speech.diarization.checkpoint import read_model_state
-from sayline.speech.diarization.embeddings import Embeddings, normalize_rows
+from sayline.speech.diarization.embeddings import Embeddings, multiply_rows, normalize_rows
 from sayline.speech.diarization.encoder_graph import INPUT_NAME, build_encoder_graph
 from sayline.speech.diarization.features import (
     BAND_COUNT,
@@ -48,8 +48,7 @@ class SpeakerEncoder:
             batch[: len(frames), index] = frames
         (outputs,) = self._session.run(None, {INPUT_NAME: batch})
         hidden_states = outputs[lengths - 1, np.arange(len(inputs))]
-        # Unlike the @ operator, einsum does not start BLAS threads.
-        projected = np.einsum("bi,oi->bo", hidden_states, self._projection) + self._bias
+        projected = multiply_rows(hidden_states, self._projection) + self._bias
         return normalize_rows(np.maximum(projected, 0))
 
 
