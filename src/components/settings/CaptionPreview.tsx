@@ -17,7 +17,10 @@ export function CaptionPreview(): ReactElement {
       testID="caption-preview"
       style={[styles.preview, { height, backgroundColor: colors.background, borderColor: divider }]}
     >
-      <Text style={[styles.text, { fontFamily: font, fontSize, lineHeight, color: colors.text }]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.text, { fontFamily: font, fontSize, lineHeight, color: colors.text }]}
+      >
         Captions look like this <Text style={{ color: colors.partialText }}>as they arrive</Text>
       </Text>
     </View>

@@ -16,44 +16,48 @@ export function ThemePicker(): ReactElement {
   const palette = usePalette();
   const [display, changeDisplay] = useDisplaySettings();
   return (
-    <View role="radiogroup" aria-label="Caption theme" style={styles.picker}>
-      {CAPTION_THEMES.map((theme) => {
-        const isSelected = theme.id === display.backgroundTheme;
-        const { textColor, backgroundColor } = getThemeSwatch(display, theme);
-        return (
-          <Touchable
-            key={theme.id}
-            role="radio"
-            aria-label={theme.label}
-            aria-checked={isSelected}
-            style={styles.option}
-            onPress={() => changeDisplay(applyCaptionTheme(display, theme))}
-          >
-            <View
-              style={[
-                styles.ring,
-                { borderColor: isSelected ? palette.live.accent : palette.surface },
-              ]}
+    <View style={styles.picker}>
+      <View role="radiogroup" aria-label="Caption theme" style={styles.options}>
+        {CAPTION_THEMES.map((theme) => {
+          const isSelected = theme.id === display.backgroundTheme;
+          const { textColor, backgroundColor } = getThemeSwatch(display, theme);
+          return (
+            <Touchable
+              key={theme.id}
+              role="radio"
+              aria-label={theme.label}
+              aria-checked={isSelected}
+              style={styles.option}
+              onPress={() => changeDisplay(applyCaptionTheme(display, theme))}
             >
-              <View style={[styles.swatch, { backgroundColor, borderColor: palette.divider }]}>
-                <AppText variant="cardTitle" color={textColor} maxFontSizeMultiplier={1}>
-                  Aa
-                </AppText>
+              <View
+                style={[
+                  styles.ring,
+                  { borderColor: isSelected ? palette.live.accent : palette.surface },
+                ]}
+              >
+                <View style={[styles.swatch, { backgroundColor, borderColor: palette.divider }]}>
+                  <AppText variant="cardTitle" color={textColor} maxFontSizeMultiplier={1}>
+                    Aa
+                  </AppText>
+                </View>
               </View>
-            </View>
-            <AppText variant="label" color={isSelected ? palette.live.accent : undefined}>
-              {theme.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+              <AppText variant="label" color={isSelected ? palette.live.accent : undefined}>
+                {theme.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm, padding: 14 },
-  option: { flexGrow: 1, minWidth: "25%", alignItems: "center", gap: spacing.xs },
+  // Yoga wraps by a percentage of the parent's width, so padding on `options` would wrap the last one.
+  picker: { padding: 14 },
+  options: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
+  option: { flexGrow: 1, minWidth: "24%", alignItems: "center", gap: spacing.xs },
   ring: { alignSelf: "stretch", padding: 2, borderWidth: 3, borderRadius: 15 },
   swatch: {
     height: 48,
