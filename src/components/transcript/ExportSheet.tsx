@@ -3,7 +3,7 @@ import type { TranscriptEditor } from "@sayline/core/editor";
 import { EXPORT_FORMATS, type ExportFormat, useExport } from "@sayline/core/exports";
 import { formatCount } from "@sayline/core/format";
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, Platform, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
@@ -58,7 +58,10 @@ function VisibleExportSheet({ onClose, transcriptIds, editor }: Omit<Props, "isV
           aria-busy={pendingFormat === format}
           accessory={pendingFormat === format && <ActivityIndicator color={palette.text} />}
           onPress={async () => {
-            if (await exportAs(format)) onClose();
+            const isExported = await exportAs(format);
+            // iOS can report a result while its share sheet is still presented. Closing then would
+            // dismiss only the share sheet, and leave an empty modal that blocks every touch.
+            if (isExported && Platform.OS !== "ios") onClose();
           }}
         />
       ))}

@@ -4,6 +4,11 @@ import type { FileSystemModule } from "@/services/live/fileSystem";
 
 import type { ShareSheet } from "./types";
 
+/** expo-file-system leaves square brackets unescaped in a URI, which `java.net.URI` rejects. */
+function replaceBrackets(name: string): string {
+  return name.replaceAll("[", "(").replaceAll("]", ")");
+}
+
 export function createShareSheet(
   sharing: Pick<typeof Sharing, "shareAsync">,
   { Directory, File, Paths }: FileSystemModule,
@@ -20,7 +25,7 @@ export function createShareSheet(
       // An Android app may read the file after the sheet closes, so it stays until the next share.
       clear();
       directory.create();
-      const file = new File(directory, name);
+      const file = new File(directory, replaceBrackets(name));
       file.write(bytes);
       await sharing.shareAsync(file.uri, { mimeType: mediaType, dialogTitle: name });
     },

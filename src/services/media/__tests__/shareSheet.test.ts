@@ -16,6 +16,11 @@ test.each(["Meeting.txt", "会議 #1 at 100%.txt"])("shares a file named %s", as
   expect(await file.text()).toBe("Hi");
 });
 
+test("replaces square brackets, which Android rejects in a file URI", async () => {
+  const file = await shareText("[Draft] Minutes.txt");
+  expect(file.uri).toMatch(/\/\(Draft\)%20Minutes\.txt$/);
+});
+
 test("deletes the previous file at the next share", async () => {
   const previousFile = await shareText("First.txt");
   await shareText("Second.txt");
