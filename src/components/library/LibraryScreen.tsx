@@ -12,6 +12,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Divider } from "@/components/ui/Divider";
 import { Screen, TAB_SCREEN_EDGES } from "@/components/ui/Screen";
 import { TextLink } from "@/components/ui/TextLink";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { usePalette } from "@/hooks/usePalette";
 
 import { DeleteTranscriptsSheet } from "./DeleteTranscriptsSheet";
@@ -42,6 +43,8 @@ export function LibraryScreen(): ReactElement {
     setItemsToDelete(null);
     selection.clearSelection();
   }
+
+  useAndroidBack(isSelecting, endSelection);
 
   return (
     <Screen edges={TAB_SCREEN_EDGES} backgroundColor={palette.surface}>

@@ -38,6 +38,7 @@ export function LibraryToolbar({ query, sort, onChangeQuery, onChangeSort }: Pro
           maxFontSizeMultiplier={2}
           autoCapitalize="none"
           autoCorrect={false}
+          disableFullscreenUI
           enterKeyHint="search"
           style={[styles.input, { color: palette.text }]}
         />

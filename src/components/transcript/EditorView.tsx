@@ -7,6 +7,7 @@ import { AppState, StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { usePalette } from "@/hooks/usePalette";
 import { useServices } from "@/services/ServicesContext";
 
@@ -35,6 +36,7 @@ export function EditorView({ editor, isOffline, startMs }: Props): ReactElement 
   const [requestedEditId, setRequestedEditId] = useState<string | null>(null);
   const [isFinding, setIsFinding] = useState(false);
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
+  const source = useEditorState(editor, (state) => state.transcript.source);
   const listRef = useRef<SegmentListHandle>(null);
   const cursorIndexRef = useRef(0);
 
@@ -80,6 +82,10 @@ export function EditorView({ editor, isOffline, startMs }: Props): ReactElement 
   const isTyping = editingId !== null || isFinding;
   const isSideBySide = width > height && !isTyping;
 
+  useAndroidBack(isTyping, () =>
+    editingId === null ? setIsFinding(false) : context.editSegment(null),
+  );
+
   return (
     <EditorContext value={context}>
       {isFocused && <StatusBar style="light" />}
@@ -97,6 +103,9 @@ export function EditorView({ editor, isOffline, startMs }: Props): ReactElement 
                 paddingLeft: isSideBySide ? 0 : insets.left,
                 paddingRight: insets.right,
                 paddingBottom: insets.bottom,
+                // Continues the header's colour under the status bar, whose icons are light.
+                borderTopWidth: isSideBySide ? insets.top : 0,
+                borderTopColor: palette[source].strong,
               },
             ]}
           >

@@ -97,6 +97,7 @@ function FindField(props: TextInputProps): ReactElement {
       aria-label={props.placeholder}
       autoCapitalize="none"
       autoCorrect={false}
+      disableFullscreenUI
       maxFontSizeMultiplier={1.5}
       placeholderTextColor={secondaryText}
       style={[styles.field, { backgroundColor: canvas, color: text, outlineColor: live.accent }]}

@@ -49,6 +49,7 @@ export function SegmentField({ segment, borderColor }: FieldProps): ReactElement
       autoFocus
       multiline
       scrollEnabled={false}
+      disableFullscreenUI
       maxFontSizeMultiplier={2}
       returnKeyType="done"
       submitBehavior="blurAndSubmit"

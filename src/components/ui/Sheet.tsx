@@ -46,7 +46,14 @@ export function Sheet(props: SheetProps): ReactElement | null {
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+        style={[
+          styles.container,
+          {
+            paddingTop: insets.top + spacing.lg,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Animated.View

@@ -53,6 +53,8 @@ async function openScreen(overrides: Partial<Transcript>) {
     "GET /transcripts": () => ({ items: [] }),
     "GET /transcripts/t1": () => createTestTranscript(overrides),
     "GET /transcripts/t1/waveform": () => ({ peaks: [] }),
+    "GET /transcripts/t1/export": () =>
+      new Response("Text", { headers: { "Content-Disposition": 'attachment; filename="A.txt"' } }),
   });
   const props = { route: { params: { transcriptId: "t1" } }, navigation: {} };
   renderScreen(
@@ -139,4 +141,18 @@ test("nothing is exported if the unsaved edits cannot be saved", async () => {
   fireEvent.press(screen.getByText("Text (TXT)"));
   expect(await screen.findByText(/nothing was exported/)).toBeTruthy();
   expect(shareFile).not.toHaveBeenCalled();
+});
+
+test("the export sheet stays open on iOS after the file is shared", async () => {
+  const { shareFile } = await openScreen({});
+  fireEvent.press(screen.getByLabelText("Export"));
+  fireEvent.press(screen.getByText("Text (TXT)"));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(shareFile).toHaveBeenCalledTimes(1);
+  expect(screen.getByText("Text (TXT)")).toBeTruthy();
+});
+
+test("the waveform has the role that VoiceOver can adjust", async () => {
+  await openScreen({ mediaType: "audio/mp4", hasPlaybackCopy: true });
+  expect(screen.getByRole("adjustable", { name: "Position" })).toBeTruthy();
 });

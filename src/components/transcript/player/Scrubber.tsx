@@ -35,7 +35,8 @@ export function Scrubber({ color, isSlim }: Props): ReactElement {
     <View style={styles.scrubber}>
       <View
         accessible
-        role="slider"
+        // iOS does not map role="slider" to the trait that lets VoiceOver adjust the value.
+        accessibilityRole="adjustable"
         aria-label="Position"
         aria-valuemin={0}
         aria-valuemax={Math.round(durationMs / 1000)}

@@ -1,0 +1,18 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** While `isEnabled`, Android's Back calls `onBack` instead of leaving the focused screen. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (Platform.OS !== "android" || !isEnabled || !isFocused) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled, isFocused]);
+}
