@@ -12,6 +12,8 @@ import { createNetworkMonitor } from "./networkMonitor";
 export function createPlatformServices(apiUrl: string): PlatformServices {
   return {
     apiUrl,
+    // The sign-in cookie is for browsers. A phone would keep it on disk, outside the keychain.
+    fetch: (request, init) => fetch(request, { ...init, credentials: "omit" }),
     credentials: createCredentialStore(SecureStore),
     settingsStorage: AsyncStorage,
     storage: createFileStore(FileSystem),
