@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { describeUnsentSessions, useUnsentSessionCount } from "@sayline/core/live";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Banner } from "@/components/ui/Banner";
 import { Screen, TAB_SCREEN_EDGES } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 
@@ -12,6 +14,7 @@ import { RecentTranscripts } from "./RecentTranscripts";
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const unsentSessionCount = useUnsentSessionCount();
   return (
     <Screen edges={TAB_SCREEN_EDGES}>
       <ScrollContent>
@@ -33,6 +36,13 @@ export function HomeScreen(): ReactElement {
             onPress={() => navigation.navigate("Upload")}
           />
         </View>
+        {unsentSessionCount > 0 && (
+          <Banner
+            tone="info"
+            icon="mobile-alt"
+            message={describeUnsentSessions(unsentSessionCount)}
+          />
+        )}
         <RecentTranscripts />
       </ScrollContent>
     </Screen>

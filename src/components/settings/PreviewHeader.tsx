@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
+import { CENTERED_COLUMN } from "@/components/ui/layout";
 
 import { CaptionPreview } from "./CaptionPreview";
 
@@ -21,9 +22,7 @@ export function PreviewHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: 640,
+    ...CENTERED_COLUMN,
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.sm,

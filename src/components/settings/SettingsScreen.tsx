@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { CENTERED_COLUMN } from "@/components/ui/layout";
 import { Screen, TAB_SCREEN_EDGES } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
@@ -39,9 +40,7 @@ export function SettingsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   title: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: 640,
+    ...CENTERED_COLUMN,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
   },

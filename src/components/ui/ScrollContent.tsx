@@ -3,6 +3,8 @@ import type { ReactElement } from "react";
 import { type ScrollViewProps, StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
+import { CENTERED_COLUMN } from "./layout";
+
 /** Keeps the focused field and the button under it above the keyboard. */
 const KEYBOARD_CLEARANCE = 110;
 
@@ -20,9 +22,7 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: 640,
+    ...CENTERED_COLUMN,
     gap: 14,
     padding: spacing.screen,
     paddingTop: spacing.md,

@@ -13,6 +13,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { CENTERED_COLUMN } from "@/components/ui/layout";
 import { Row } from "@/components/ui/Row";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
@@ -102,9 +103,7 @@ export function UploadForm({ onShowJob }: { onShowJob: (id: string) => void }): 
 
 const styles = StyleSheet.create({
   footer: {
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: 640,
+    ...CENTERED_COLUMN,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
   },
