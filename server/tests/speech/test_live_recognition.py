@@ -7,6 +7,7 @@ import pytest
 
 from benchmarks.scoring import normalize_words
 from sayline.speech.audio import SAMPLE_RATE
+from sayline.speech.moonshine import recognizer
 from tests.support.speech import (
     collect_finals,
     create_noise,
@@ -147,6 +148,14 @@ def test_vocabulary_sets_the_spelling_of_a_name(engine):
 
     assert "kaitlyn" not in recognize_words(engine, samples)
     assert "kaitlyn" in recognize_words(engine, samples, vocabulary=["Kaitlyn"])
+
+
+def test_vocabulary_biases_the_decoder_toward_a_term(engine, monkeypatch):
+    monkeypatch.setattr(recognizer, "apply_phonetic_match", lambda text, vocabulary: text)
+    samples = synthesize_speech("I spoke to Katherine this morning.")
+
+    assert "katherine" not in recognize_words(engine, samples)
+    assert "katherine" in recognize_words(engine, samples, vocabulary=["Katherine"])
 
 
 def test_vocabulary_does_not_replace_other_words(engine):

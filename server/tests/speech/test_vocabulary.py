@@ -9,6 +9,8 @@ from sayline.speech.vocabulary import apply_phonetic_match
         ("Ask Katrin, not me.", "Katryn", "Ask Katryn, not me."),
         ("That is Phillip's coat.", "Philipp", "That is Philipp's coat."),
         ("We met Anna Smith there.", "Ana Smyth", "We met Ana Smyth there."),
+        ("I spoke to Catherine.", "Kathryn", "I spoke to Kathryn."),
+        ("I spoke to Sarah.", "Sara", "I spoke to Sara."),
         ("Take the metformen daily.", "metformin", "Take the metformin daily."),
     ],
 )
@@ -22,11 +24,22 @@ def test_similar_spelling_with_the_same_sound_is_replaced(text, term, expected):
         ("They will marry in June.", "Marie"),
         ("Ask Ann about it.", "Anne"),
         ("Ask Martin about it.", "Marvin"),
+        ("Ask Marie about it.", "Maria"),
+        ("Ask Christine about it.", "Christina"),
         ("Room four.", "4"),
         ("Hello there.", "田中さんです"),
         ("We met Anna. Smith was late.", "Ana Smyth"),
     ],
-    ids=["ordinary word", "short term", "other sound", "number", "other script", "two sentences"],
+    ids=[
+        "ordinary word",
+        "short term",
+        "other sound",
+        "other vowel",
+        "other ending",
+        "number",
+        "other script",
+        "two sentences",
+    ],
 )
 def test_other_text_is_unchanged(text, term):
     assert apply_phonetic_match(text, [term]) == text

@@ -1,12 +1,21 @@
-"""Personal vocabulary for models whose decoder cannot be biased."""
+"""Gives a word the spelling of a personal vocabulary term that sounds the same."""
 
 import re
 from collections.abc import Sequence
 
 import jellyfish
 
-MIN_LETTER_COUNT = 5
-MIN_SPELLING_SIMILARITY = 0.85
+MIN_LETTER_COUNT = 4
+# In a shorter word, or at the end, one letter makes another name: "Maria" and "Marie".
+MIN_LETTER_COUNT_FOR_EDIT = 7
+SPELLING_EQUIVALENTS = {
+    r"ph": "f",
+    r"ck|c(?![ehiy])": "k",
+    r"y": "i",
+    r"(.)\1": r"\1",
+    r"(?<=a)h\b": "",
+    r"(?<=\w{7})e\b": "",
+}
 WORD_PATTERN = re.compile(r"[^\W\d_]+")
 SEPARATOR_PATTERN = re.compile(r"[.,;:?!]")
 
@@ -35,12 +44,24 @@ def _replace_term(text: str, term: str, word_count: int, vocabulary: Sequence[st
 
 
 def _is_phonetic_match(phrase: str, term: str) -> bool:
-    # A model capitalizes what it takes for a name. Ordinary words stay as they are.
-    if len(term) < MIN_LETTER_COUNT or (term[0].isupper() and not phrase[0].isupper()):
-        return False
-    if SEPARATOR_PATTERN.search(phrase):
-        return False
-    if jellyfish.jaro_winkler_similarity(phrase.lower(), term.lower()) < MIN_SPELLING_SIMILARITY:
-        return False
     code = jellyfish.metaphone(term)
-    return bool(code) and jellyfish.metaphone(phrase) == code
+    if not code or jellyfish.metaphone(phrase) != code or SEPARATOR_PATTERN.search(phrase):
+        return False
+    # A model capitalizes what it takes for a name. Ordinary words stay as they are.
+    if term[0].isupper() and not phrase[0].isupper():
+        return False
+    spellings = _simplify_spelling(phrase), _simplify_spelling(term)
+    letter_count = min(len(spelling) for spelling in spellings)
+    has_same_ending = spellings[0][-1] == spellings[1][-1]
+    max_edit_count = 1 if letter_count >= MIN_LETTER_COUNT_FOR_EDIT and has_same_ending else 0
+    return (
+        letter_count >= MIN_LETTER_COUNT
+        and jellyfish.levenshtein_distance(*spellings) <= max_edit_count
+    )
+
+
+def _simplify_spelling(text: str) -> str:
+    text = text.lower()
+    for pattern, replacement in SPELLING_EQUIVALENTS.items():
+        text = re.sub(pattern, replacement, text)
+    return text

@@ -12,6 +12,7 @@ from sayline.speech.moonshine.draft_search import search_from_draft
 from sayline.speech.moonshine.loops import collapse_loop
 from sayline.speech.moonshine.model import MoonshineModel
 from sayline.speech.moonshine.tokenizer import decode_tokens
+from sayline.speech.vocabulary import apply_phonetic_match
 
 PUNCTUATION = {b".", b",", b"?", b"!", b"...", b"-"}
 
@@ -28,7 +29,8 @@ class MoonshineRecognizer:
         bias = VocabularyBias(self._model.token_table, self._model.token_ids, vocabulary)
         hypothesis = search_beam(self._model.encode_clip(clip), bias)
         tokens = hypothesis.tokens if hypothesis.is_complete else collapse_loop(hypothesis.tokens)
-        text = decode_tokens(self._model.token_table, tokens)
+        # The bias cannot outweigh a much more common spelling of the same sound.
+        text = apply_phonetic_match(decode_tokens(self._model.token_table, tokens), vocabulary)
         return Recognition(
             text, hypothesis.confidence, has_reached_token_limit=not hypothesis.is_complete
         )
