@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
   // Yoga wraps by a percentage of the parent's width, so padding on `options` would wrap the last one.
   picker: { padding: 14 },
   options: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
-  option: { flexGrow: 1, minWidth: "24%", alignItems: "center", gap: spacing.xs },
+  // Four times 25% can exceed the row by a rounding error.
+  option: { flexGrow: 1, minWidth: "24.9%", alignItems: "center", gap: spacing.xs },
   ring: { alignSelf: "stretch", padding: 2, borderWidth: 3, borderRadius: 15 },
   swatch: {
     height: 48,
