@@ -1,7 +1,7 @@
 import { openTab } from "../../support/phone";
 import { expect, test } from "./LiveScreen";
 
-const SENTENCE = "The results came back this morning and everything looks normal.";
+const SENTENCE = "I think the first floor needs more windows and better lights.";
 
 test("acceptance check 2: a denied microphone is explained and Start is disabled", async ({
   page,
@@ -42,7 +42,7 @@ test("acceptance check 3: grey partial text turns final in the caption colour", 
     expect(live.partial).toHaveCSS("color", "rgb(161, 161, 164)"),
   ]);
 
-  await expect(live.finals).toContainText([/everything looks normal/i]);
+  await expect(live.finals).toContainText([/windows and better lights/i]);
   await expect(live.finals).toHaveCSS("color", "rgb(255, 255, 255)");
   await expect(live.partial).toBeHidden();
 });
@@ -60,7 +60,7 @@ test("acceptance check 4: Stop with the default title puts a ready transcript in
   await live.getButton("Save").click();
 
   await expect(live.dialog).toBeHidden();
-  await expect(page.getByText(/looks normal/i)).toBeVisible();
+  await expect(page.getByText(/better lights/i)).toBeVisible();
   expect(title).toMatch(/^\d+ \w+ \d{4}, \d\d:\d\d$/);
   expect(await live.waitForSavedTranscript()).toMatchObject({
     title,
