@@ -2,7 +2,7 @@ import { MIN_TOUCH_TARGET, radii, spacing } from "@sayline/core/design";
 import { type CaptionRow, LIVE_TEXT } from "@sayline/core/live";
 import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { Button } from "@/components/ui/Button";
@@ -17,7 +17,9 @@ import { useCaptionRows } from "./useCaptionRows";
 // FlashList ignores scroll events while it holds a position, which would leave the newest rows
 // unrendered. It therefore holds one only while the user is reading earlier captions.
 const FOLLOWING_POSITION = { startRenderingFromBottom: true, disabled: true };
-const HELD_POSITION = { startRenderingFromBottom: true };
+// iOS never holds one: when the option is enabled a second time, its scroll view compares against
+// the previous, recycled anchor view and can jump out of the content.
+const HELD_POSITION = { startRenderingFromBottom: true, disabled: Platform.OS === "ios" };
 
 const getRowId = (row: CaptionRow): string => row.id;
 const getRowKind = (row: CaptionRow): string => row.kind;

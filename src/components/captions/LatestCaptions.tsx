@@ -15,13 +15,17 @@ export function LatestCaptions({ style }: Props): ReactElement {
     .filter((row) => row.kind !== "typed");
   return (
     <View aria-hidden testID="latest-captions" style={[styles.container, style]}>
-      {rows.map((row) => (
-        <CaptionRowView key={row.id} row={row} />
-      ))}
+      <View style={styles.rows}>
+        {rows.map((row) => (
+          <CaptionRowView key={row.id} row={row} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { justifyContent: "flex-end", overflow: "hidden", pointerEvents: "none" },
+  container: { overflow: "hidden", pointerEvents: "none" },
+  // Yoga limits text in normal flow to the container's height, which would cut its newest lines.
+  rows: { position: "absolute", right: 0, bottom: 0, left: 0 },
 });

@@ -28,6 +28,7 @@ export function SpeakerNameSheet({ row, onClose }: Props): ReactElement {
         maxLength={MAX_SPEAKER_LABEL_LENGTH}
         autoCapitalize="words"
         returnKeyType="done"
+        disableFullscreenUI
         autoFocus
       />
       <Button label="Save name" disabled={!name.trim()} onPress={applyName} />

@@ -5,6 +5,8 @@ import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from "r
 const BOTTOM_THRESHOLD = 12;
 /** Longer than the platforms' scroll animations. */
 const SETTLE_DELAY_MS = 500;
+/** A drag ends after this long without movement: Android reports no end for a cancelled touch. */
+const DRAG_TIMEOUT_MS = 2000;
 
 type AutoScroll = {
   isFollowing: boolean;
@@ -24,7 +26,14 @@ export function useAutoScroll(scrollToEnd: (isJump: boolean) => void): AutoScrol
   const tracking = useRef({ isFollowing: true, isDragging: false, offset: 0, maxOffset: 0 });
 
   const settleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(settleTimer.current), []);
+  const dragTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(
+    () => () => {
+      clearTimeout(settleTimer.current);
+      clearTimeout(dragTimer.current);
+    },
+    [],
+  );
 
   function setFollowing(nextIsFollowing: boolean): void {
     tracking.current.isFollowing = nextIsFollowing;
@@ -42,6 +51,18 @@ export function useAutoScroll(scrollToEnd: (isJump: boolean) => void): AutoScrol
     settleTimer.current = setTimeout(() => scrollIfFollowing(true), SETTLE_DELAY_MS);
   }
 
+  function extendDrag(): void {
+    tracking.current.isDragging = true;
+    clearTimeout(dragTimer.current);
+    dragTimer.current = setTimeout(endDrag, DRAG_TIMEOUT_MS);
+  }
+
+  function endDrag(): void {
+    tracking.current.isDragging = false;
+    clearTimeout(dragTimer.current);
+    followContent();
+  }
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
     const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
@@ -52,6 +73,7 @@ export function useAutoScroll(scrollToEnd: (isJump: boolean) => void): AutoScrol
     else if (offset < previous.offset && (hasSameLayout || previous.isDragging))
       setFollowing(false);
     Object.assign(tracking.current, { offset, maxOffset });
+    if (tracking.current.isDragging) extendDrag();
   }
 
   return {
@@ -64,13 +86,8 @@ export function useAutoScroll(scrollToEnd: (isJump: boolean) => void): AutoScrol
       onScroll: handleScroll,
       onLayout: followContent,
       onContentSizeChange: followContent,
-      onScrollBeginDrag() {
-        tracking.current.isDragging = true;
-      },
-      onScrollEndDrag() {
-        tracking.current.isDragging = false;
-        followContent();
-      },
+      onScrollBeginDrag: extendDrag,
+      onScrollEndDrag: endDrag,
     },
   };
 }

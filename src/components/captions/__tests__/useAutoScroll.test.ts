@@ -78,3 +78,19 @@ test("waits for the finger to lift before it shows new content", () => {
   endDrag();
   expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });
+
+test("shows new content after a drag whose end is never reported", () => {
+  const { beginDrag, growContent, scrollToEnd } = setUpList();
+  beginDrag();
+  growContent();
+  jest.runAllTimers();
+  expect(scrollToEnd).toHaveBeenLastCalledWith(true);
+});
+
+test("stays put when a drag upwards times out", () => {
+  const { beginDrag, scrollTo, scrollToEnd } = setUpList();
+  beginDrag();
+  scrollTo(1200);
+  jest.runAllTimers();
+  expect(scrollToEnd).not.toHaveBeenCalled();
+});
