@@ -5,25 +5,21 @@ import {
   useLiveAnnouncements,
   useLiveState,
 } from "@sayline/core/live";
-import { usePreferences } from "@sayline/core/preferences";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 
+import { useKeepAwake } from "@/hooks/useKeepAwake";
 import { useServices } from "@/services/ServicesContext";
 
 /** Connects the session to the phone: the screen reader, the screen lock and the app's state. */
 function SessionEffects(): null {
-  const { announce, backgroundMonitor, keepAwake } = useServices().live;
+  const { announce, backgroundMonitor } = useServices().live;
   const { setInterrupted } = useLiveActions();
-  const isKeepAwakeEnabled = usePreferences().preferences.display.keepAwake;
   const isRunning = useLiveState((state) => state.phase === "running");
 
   useLiveAnnouncements(announce);
+  useKeepAwake(isRunning);
 
   useEffect(() => backgroundMonitor.subscribe(setInterrupted), [backgroundMonitor, setInterrupted]);
-
-  useEffect(() => {
-    if (isRunning && isKeepAwakeEnabled) return keepAwake.acquire();
-  }, [isRunning, isKeepAwakeEnabled, keepAwake]);
 
   return null;
 }

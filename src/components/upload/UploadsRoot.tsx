@@ -1,11 +1,11 @@
 import { NavigationContainerRefContext, StackActions } from "@react-navigation/native";
 import { useDeviceData } from "@sayline/core/account";
 import { useDraftDeviceData } from "@sayline/core/editor";
-import { usePreferences } from "@sayline/core/preferences";
 import { type JobResult, UploadsProvider, useLocalUploads } from "@sayline/core/uploads";
-import { type ReactElement, type ReactNode, use, useEffect, useMemo } from "react";
+import { type ReactElement, type ReactNode, use, useMemo } from "react";
 
 import { useToast } from "@/components/ui/Toast";
+import { useKeepAwake } from "@/hooks/useKeepAwake";
 import { useServices } from "@/services/ServicesContext";
 
 /** Opening a player over these screens would take the audio session from the microphone. */
@@ -45,11 +45,6 @@ export function UploadsRoot({ children }: { children: ReactNode }): ReactElement
 
 /** A locked phone suspends the app, and the upload with it. */
 function UploadWakeLock(): null {
-  const { keepAwake } = useServices().live;
-  const isEnabled = usePreferences().preferences.display.keepAwake;
-  const isSending = useLocalUploads().some(({ state }) => state === "sending");
-  useEffect(() => {
-    if (isEnabled && isSending) return keepAwake.acquire();
-  }, [isEnabled, isSending, keepAwake]);
+  useKeepAwake(useLocalUploads().some(({ state }) => state === "sending"));
   return null;
 }
