@@ -67,6 +67,22 @@ test("signing out leaves no transcript or token in the browser", async ({
   expect(await context.cookies()).toEqual([]);
 });
 
+test("signing out also signs out the other tab", async ({ page, context, user }) => {
+  const { id } = await createTranscript(user, { title: "Private matter" });
+  await signInOnWeb(page, user, "/settings");
+  const otherPage = await context.newPage();
+  await otherPage.goto(new URL(`/library/${id}`, page.url()).href);
+  await getSegmentFields(otherPage).fill("An unsaved edit");
+  const readStorage = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+  await expect.poll(readStorage).toContain("An unsaved edit");
+
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+
+  await expect(otherPage).toHaveURL("/sign-in");
+  expect(await readStorage()).not.toContain("An unsaved edit");
+});
+
 test("after Delete all my data, signing in fails", async ({ page, user }) => {
   await signInOnWeb(page, user, "/settings");
   await page.getByRole("button", { name: "Delete all my data" }).click();

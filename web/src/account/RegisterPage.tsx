@@ -1,5 +1,5 @@
 import {
-  MIN_PASSWORD_LENGTH,
+  NEW_PASSWORD_HINT,
   registerFormSchema,
   useAccountForm,
   useAuth,
@@ -34,7 +34,7 @@ export function RegisterPage() {
       <PasswordField
         label="Password"
         autoComplete="new-password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        hint={NEW_PASSWORD_HINT}
         error={errors.password?.message}
         {...form.register("password")}
       />

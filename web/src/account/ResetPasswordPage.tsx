@@ -1,5 +1,5 @@
 import {
-  MIN_PASSWORD_LENGTH,
+  NEW_PASSWORD_HINT,
   newPasswordFormSchema,
   resetRequestFormSchema,
   useAccountForm,
@@ -82,7 +82,7 @@ function NewPasswordStep({ email, onRestart }: { email: string; onRestart: () =>
       <PasswordField
         label="New password"
         autoComplete="new-password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        hint={NEW_PASSWORD_HINT}
         error={errors.password?.message}
         {...form.register("password")}
       />

@@ -1,4 +1,4 @@
-import { useEditorState, useFindReplace } from "@sayline/core/editor";
+import { describeVocabularyOffer, useEditorState, useFindReplace } from "@sayline/core/editor";
 import { useEffect, type KeyboardEvent, type RefObject } from "react";
 import { FaChevronDown, FaChevronUp, FaTimes } from "react-icons/fa";
 
@@ -122,7 +122,7 @@ export function FindBar({ inputRef, onClose }: FindBarProps) {
       {vocabularyOffer && (
         <Banner
           tone="info"
-          message={`Add “${vocabularyOffer.word}” to your vocabulary, so new captions spell it this way?`}
+          message={describeVocabularyOffer(vocabularyOffer.word)}
           action={
             <>
               <Button

@@ -1,4 +1,10 @@
-import { useEditorState, useSegment, useTextParts, type EditorSegment } from "@sayline/core/editor";
+import {
+  EDITOR_MESSAGES,
+  useEditorState,
+  useSegment,
+  useTextParts,
+  type EditorSegment,
+} from "@sayline/core/editor";
 import { formatTime } from "@sayline/core/format";
 import { useCaptionStyle } from "@sayline/core/preferences";
 import { memo, useRef, type KeyboardEvent, type MouseEvent } from "react";
@@ -76,7 +82,7 @@ export const SegmentRow = memo(function SegmentRow({ segmentId, isCurrent }: Seg
           ref={fieldRef}
           rows={1}
           aria-label={`${speakerLabel} at ${time}`}
-          placeholder="Empty lines are removed when you save"
+          placeholder={EDITOR_MESSAGES.emptySegment}
           readOnly={!isEditable}
           // Some browsers send spell-checked text to an online service.
           spellCheck={false}

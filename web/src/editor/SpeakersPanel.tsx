@@ -1,4 +1,5 @@
 import {
+  EDITOR_MESSAGES,
   speakerLabelSchema,
   TYPED_SPEAKER_KEY,
   useEditorState,
@@ -75,7 +76,7 @@ export function SpeakersPanel() {
         <RenameDialog
           title="Rename speaker"
           label="Name"
-          hint="The name changes everywhere in this transcript."
+          hint={EDITOR_MESSAGES.speakerRenameHint}
           initialValue={renamedSpeaker.label}
           schema={speakerLabelSchema}
           onRename={(label) => editor.renameSpeaker(renamedSpeaker.key, label)}

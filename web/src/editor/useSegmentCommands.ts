@@ -1,3 +1,5 @@
+import { getSegment } from "@sayline/core/editor";
+
 import { useToast } from "../ui/Toast";
 import { useWorkspace } from "./workspace";
 
@@ -5,12 +7,6 @@ import { useWorkspace } from "./workspace";
 export function useSegmentCommands() {
   const { editor, playback, listRef } = useWorkspace();
   const showToast = useToast();
-
-  function getSegment(segmentId: string, indexOffset = 0) {
-    const { segmentIndexes, document } = editor.store.getState();
-    const index = segmentIndexes.get(segmentId);
-    return index === undefined ? undefined : document.segments[index + indexOffset];
-  }
 
   /** Returns the segment that holds keyboard focus, else the one that is playing. */
   function getTargetId(): string | null {
@@ -27,7 +23,7 @@ export function useSegmentCommands() {
   function moveToAdjacentSegment(indexOffset: 1 | -1) {
     const targetId = getTargetId();
     const segment = targetId
-      ? getSegment(targetId, indexOffset)
+      ? getSegment(editor.store.getState(), targetId, indexOffset)
       : editor.store.getState().document.segments[0];
     if (segment) openSegment(segment.id);
   }
@@ -39,7 +35,7 @@ export function useSegmentCommands() {
   }
 
   function mergeWithNext(segmentId: string) {
-    const joinIndex = getSegment(segmentId)?.text.trimEnd().length;
+    const joinIndex = getSegment(editor.store.getState(), segmentId)?.text.trimEnd().length;
     if (editor.mergeWithNext(segmentId)) listRef.current?.focusSegment(segmentId, joinIndex);
   }
 

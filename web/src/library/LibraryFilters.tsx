@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH, type LibrarySort } from "@sayline/core/library";
+import { LIBRARY_TEXTS, MAX_SEARCH_LENGTH, type LibrarySort } from "@sayline/core/library";
 import { useState } from "react";
 import { FaSearch } from "react-icons/fa";
 import { useSearchParams } from "react-router";
@@ -47,8 +47,8 @@ export function LibraryFilters({
       <div className={styles.search}>
         <FaSearch aria-hidden />
         <TextField
-          label="Search titles and words"
-          placeholder="Search titles and words"
+          label={LIBRARY_TEXTS.searchLabel}
+          placeholder={LIBRARY_TEXTS.searchLabel}
           isLabelHidden
           type="search"
           maxLength={MAX_SEARCH_LENGTH}

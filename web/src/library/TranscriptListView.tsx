@@ -1,5 +1,5 @@
 import { describeError } from "@sayline/core/api";
-import { LIBRARY_TEXTS, type TranscriptList } from "@sayline/core/library";
+import { describeNoMatch, LIBRARY_TEXTS, type TranscriptList } from "@sayline/core/library";
 import type { ReactNode } from "react";
 import { FaClosedCaptioning, FaPlug, FaSearch } from "react-icons/fa";
 
@@ -32,7 +32,7 @@ export function TranscriptListView({
       <EmptyState
         icon={FaSearch}
         title={LIBRARY_TEXTS.noMatchTitle}
-        message={`No title or caption has “${list.query}”. Try another word.`}
+        message={describeNoMatch(list)}
       />
     );
   }

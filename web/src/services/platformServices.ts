@@ -2,6 +2,7 @@ import type { PlatformServices } from "@sayline/core/platform";
 
 import { createIndexedDbStore, createLocalStorageStore } from "./keyValueStore";
 import { createNetworkMonitor } from "./networkMonitor";
+import { createSignOutChannel } from "./signOutChannel";
 
 export function createPlatformServices(apiUrl: string): PlatformServices {
   const localStorageStore = createLocalStorageStore();
@@ -11,6 +12,7 @@ export function createPlatformServices(apiUrl: string): PlatformServices {
     settingsStorage: localStorageStore,
     storage: createIndexedDbStore("sayline"),
     network: createNetworkMonitor(),
+    signOutChannel: createSignOutChannel(),
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
   };
 }

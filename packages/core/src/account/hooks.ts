@@ -16,7 +16,7 @@ export type User = Schemas["User"];
 export const CURRENT_USER_QUERY_KEY = ["account"] as const;
 
 export const UNSENT_DATA_WARNING =
-  "Some captions, edits or uploads on this device have not reached the server yet. Signing out deletes them.";
+  "Some captions, edits, uploads or settings on this device have not reached the server yet. Signing out deletes them.";
 
 export const ACCOUNT_DELETION_WARNING =
   "This deletes your account, every transcript and every recording, on the server and on this device. It cannot be undone.";

@@ -1,12 +1,12 @@
 export type { Account, DeviceData } from "./account";
 export { AccountProvider, useAccount, useDeviceData } from "./AccountProvider";
-export { type AuthState, SIGN_OUT_MESSAGES, type SignOutReason } from "./AuthController";
+export { SIGN_OUT_MESSAGES } from "./AuthController";
 export { AuthProvider, useAuth, useAuthState } from "./AuthProvider";
 export {
   type CredentialsForm,
   DELETE_CONFIRMATION,
   MIN_PASSWORD_LENGTH,
-  type NewPasswordForm,
+  NEW_PASSWORD_HINT,
   newPasswordFormSchema,
   registerFormSchema,
   resetRequestFormSchema,

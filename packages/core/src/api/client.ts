@@ -71,3 +71,22 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 export async function getData<Data>(request: Promise<{ data?: Data }>): Promise<Data> {
   return (await request).data as Data;
 }
+
+/**
+ * Returns the body of a call made with `parseAs: "arrayBuffer"`. Throws `NetworkError` if it is
+ * incomplete: on Android, `fetch` resolves with the bytes that arrived before a connection failed.
+ */
+export function getCompleteBytes({
+  data,
+  response,
+}: {
+  data?: ArrayBuffer;
+  response: Response;
+}): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(data ?? new ArrayBuffer(0));
+  const expectedLength = Number(response.headers.get("Content-Length"));
+  if (bytes.length < expectedLength && !response.headers.has("Content-Encoding")) {
+    throw new NetworkError(new Error(`Received ${bytes.length} of ${expectedLength} bytes.`));
+  }
+  return bytes;
+}

@@ -11,6 +11,7 @@ const MESSAGES: Record<string, string> = {
   revision_conflict: "This transcript was changed on another device.",
   not_editable: "This transcript cannot be changed until its captions are finished.",
   unsupported_language: "The server cannot caption this language. Choose another in Settings.",
+  retry_not_allowed: "This file cannot be tried again. It may have been retried on another device.",
   request_too_large: "That is more than the server accepts at once.",
   service_unavailable: "The server is not available right now. Try again in a moment.",
   storage_full: "The server has run out of disk space. Try again later.",

@@ -1,6 +1,12 @@
 import type { components } from "./generated/schema";
 
-export { type ApiClient, type ApiClientOptions, createApiClient, getData } from "./client";
+export {
+  type ApiClient,
+  type ApiClientOptions,
+  createApiClient,
+  getCompleteBytes,
+  getData,
+} from "./client";
 export { describeError } from "./describeError";
 export { ApiError, hasErrorCode, isTransientError, NetworkError } from "./errors";
 

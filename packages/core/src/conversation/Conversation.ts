@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { cleanText } from "../live/text";
+import { cleanText } from "../transcripts";
 import { describeSpeechError, MAX_REPLY_LENGTH, REPLY_LABELS } from "./replyText";
 import type { SpeechRequest } from "./SpeechLibrary";
 import type { ConversationState, ReplyStatus } from "./state";

@@ -1,6 +1,6 @@
 import { v5 as createNameUuid } from "uuid";
 
-import { type ApiClient, getData } from "../api";
+import { type ApiClient, getCompleteBytes } from "../api";
 import type { PhraseCache } from "./devices";
 
 const CACHE_KEY_NAMESPACE = "0b9c5c0e-6a52-4d8e-9d0b-5f3f6f1c7a24";
@@ -17,7 +17,7 @@ export type Synthesize = (request: SpeechRequest) => Promise<Uint8Array>;
 
 export function createSynthesize({ http }: ApiClient): Synthesize {
   return async (body) =>
-    new Uint8Array(await getData(http.POST("/tts", { body, parseAs: "arrayBuffer" })));
+    getCompleteBytes(await http.POST("/tts", { body, parseAs: "arrayBuffer" }));
 }
 
 function getCacheKey({ text, voiceId, speed, language }: SpeechRequest): string {

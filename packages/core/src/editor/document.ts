@@ -1,19 +1,7 @@
 import { z } from "zod";
 
 import type { Transcript } from "../library";
-import { cleanText, MAX_SPEAKER_LABEL_LENGTH, MAX_TITLE_LENGTH } from "../live/text";
-
-export const SPEAKER_KEYS = [..."ABCDEFGHIJKLMNOPQRSTUVWXYZ"];
-export const TYPED_SPEAKER_KEY = "ME";
-
-/** The index of the conversation colour among the palette's speaker colours. */
-const TYPED_SPEAKER_INDEX = 2;
-
-/** Returns the index for `getSpeakerColor`. It follows the key, so edits do not shift colours. */
-export function getSpeakerIndex(speakerKey: string): number {
-  if (speakerKey === TYPED_SPEAKER_KEY) return TYPED_SPEAKER_INDEX;
-  return Math.max(0, SPEAKER_KEYS.indexOf(speakerKey));
-}
+import { cleanText, MAX_SPEAKER_LABEL_LENGTH, MAX_TITLE_LENGTH } from "../transcripts";
 
 const segmentSchema = z.object({
   id: z.string(),
@@ -41,13 +29,13 @@ export type EditorDocument = z.infer<typeof documentSchema>;
 
 export const titleSchema = z
   .string()
-  .trim()
+  .overwrite(cleanText)
   .min(1, "Enter a title.")
   .max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`);
 
 export const speakerLabelSchema = z
   .string()
-  .trim()
+  .overwrite(cleanText)
   .min(1, "Enter a name.")
   .max(MAX_SPEAKER_LABEL_LENGTH, `Use ${MAX_SPEAKER_LABEL_LENGTH} characters or fewer.`);
 
@@ -71,9 +59,7 @@ export function createDocument({ title, segments, speakers }: Transcript): Edito
 /** Returns the document as it is saved: edited text is cleaned, and emptied segments are removed. */
 export function normalizeDocument(document: EditorDocument): EditorDocument {
   const segments = document.segments
-    .map((segment) =>
-      segment.edited ? { ...segment, text: cleanText(segment.text, Infinity) } : segment,
-    )
+    .map((segment) => (segment.edited ? { ...segment, text: cleanText(segment.text) } : segment))
     .filter((segment) => segment.text !== "");
   return removeUnusedSpeakers({ ...document, segments });
 }

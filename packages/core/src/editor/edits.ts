@@ -1,9 +1,8 @@
+import { getDefaultSpeakerLabel, SPEAKER_KEYS, TYPED_SPEAKER_KEY } from "../transcripts";
 import {
   removeUnusedSpeakers,
-  SPEAKER_KEYS,
   speakerLabelSchema,
   titleSchema,
-  TYPED_SPEAKER_KEY,
   type EditorDocument,
   type EditorSegment,
 } from "./document";
@@ -76,7 +75,7 @@ export function reassignSegment(document: EditorDocument, segmentId: string, spe
 export function reassignToNewSpeaker(document: EditorDocument, segmentId: string) {
   const key = SPEAKER_KEYS.find((candidate) => !isSpeechSpeaker(document, candidate));
   if (key === undefined) return document;
-  const label = `Speaker ${SPEAKER_KEYS.indexOf(key) + 1}`;
+  const label = getDefaultSpeakerLabel(key);
   const withSpeaker = { ...document, speakers: [...document.speakers, { key, label }] };
   const result = reassignSegment(withSpeaker, segmentId, key);
   return result === withSpeaker ? document : result;

@@ -27,7 +27,13 @@ export const EDITOR_MESSAGES = {
     title: "This device is out of space",
     message: "Your changes will be lost if Sayline closes. Save them now.",
   },
+  emptySegment: "Empty. This line is removed when you save.",
+  speakerRenameHint: "The name changes everywhere in this transcript.",
 } as const;
+
+export function describeVocabularyOffer(word: string): string {
+  return `Add “${word}” to your vocabulary, so that new captions prefer it?`;
+}
 
 export function describeUnsavedChanges(changeCount: number): string {
   return changeCount === 0 ? "All changes saved" : formatCount(changeCount, "unsaved change");

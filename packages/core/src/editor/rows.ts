@@ -1,8 +1,7 @@
 import type { Transcript } from "../library";
-import { toMs } from "../live/audio/sampleTime";
+import { createGapRows, type GapRow } from "../transcripts";
 import type { EditorSegment } from "./document";
 
-export type GapRow = { kind: "gap"; id: string; startMs: number; endMs: number };
 export type EditorRow = { kind: "segment"; id: string } | GapRow;
 
 /** Lists the segments in order, with a gap marker for each range that has no captions. */
@@ -10,12 +9,7 @@ export function createRows(
   segments: EditorSegment[],
   uncoveredRanges: Transcript["uncoveredRanges"],
 ): EditorRow[] {
-  const gaps = uncoveredRanges.map(({ startSample, endSample }): GapRow => ({
-    kind: "gap",
-    id: `gap-${startSample}`,
-    startMs: toMs(startSample),
-    endMs: toMs(endSample),
-  }));
+  const gaps = createGapRows(uncoveredRanges);
   const rows: EditorRow[] = [];
   for (const { id, startMs } of segments) {
     while (gaps[0] && gaps[0].startMs < startMs) rows.push(...gaps.splice(0, 1));

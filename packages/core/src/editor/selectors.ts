@@ -2,7 +2,8 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { type EditorSegment, type EditorSpeaker, getSpeakerIndex } from "./document";
+import { getSpeakerIndex } from "../transcripts";
+import type { EditorSegment, EditorSpeaker } from "./document";
 import type { TranscriptEditor } from "./editor";
 import { splitTextAtMatches, type TextPart } from "./search";
 import { canMergeWithNext, type EditorState, getSegment } from "./state";

@@ -1,4 +1,4 @@
-import type { ApiClient } from "../api";
+import { type ApiClient, getCompleteBytes } from "../api";
 
 export const EXPORT_FORMATS = [
   { format: "txt", label: "Text (TXT)", description: "To read, print or send" },
@@ -42,6 +42,6 @@ export async function downloadExport(
   return {
     name: parseFileName(response.headers.get("Content-Disposition") ?? ""),
     mediaType: (response.headers.get("Content-Type") ?? "").replace(/;.*/, ""),
-    bytes: new Uint8Array(data ?? new ArrayBuffer(0)),
+    bytes: getCompleteBytes({ data, response }),
   };
 }

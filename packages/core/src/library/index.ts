@@ -1,4 +1,10 @@
-export { describeDeletion, describeStatus, LIBRARY_TEXTS, SOURCE_LABELS } from "./labels";
+export {
+  describeDeletion,
+  describeNoMatch,
+  describeStatus,
+  LIBRARY_TEXTS,
+  SOURCE_LABELS,
+} from "./labels";
 export { refreshLibrary, transcriptKeys } from "./queryKeys";
 export {
   type LoadedTranscript,

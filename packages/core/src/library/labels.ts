@@ -19,10 +19,23 @@ const STATUS_LABELS: Record<TranscriptSummary["status"], string> = {
 export const LIBRARY_TEXTS = {
   emptyTitle: "No transcripts yet",
   emptyMessage: "Captions that you save will appear here.",
+  searchLabel: "Search titles and words",
   noMatchTitle: "Nothing found",
   offlineTitle: "Can't reach server",
   offlineMessage: "Showing the transcripts you have opened on this device.",
 } as const;
+
+export function describeNoMatch({
+  query,
+  isOffline,
+}: {
+  query: string;
+  isOffline: boolean;
+}): string {
+  return isOffline
+    ? `No title on this device contains “${query}”. Searching captions needs a connection.`
+    : `No title or caption contains “${query}”. Try fewer words.`;
+}
 
 export type StatusDescription = { label: string; progressFraction: number | null };
 

@@ -17,7 +17,12 @@ const identitySchema = z.object({ id: z.string(), title: z.string(), createdAt: 
 const createCacheSchema = <Value>(): z.ZodType<Value> =>
   z.custom<Value>((value) => identitySchema.safeParse(value).success);
 
+const revisionSchema = z.object({ revision: z.number() });
+
+/** Does nothing if a later revision is cached: a slow response can arrive after a save's. */
 export async function cacheTranscript(store: KeyValueStore, transcript: Transcript): Promise<void> {
+  const cached = await readStoredValue(store, SUMMARY_PREFIX + transcript.id, revisionSchema);
+  if (cached && cached.revision > transcript.revision) return;
   const { segments, speakers, ...summary } = transcript;
   await writeStoredValue(store, TRANSCRIPT_PREFIX + transcript.id, transcript);
   await writeStoredValue(store, SUMMARY_PREFIX + transcript.id, { ...summary, match: null });
@@ -30,6 +35,13 @@ export function readCachedTranscript(store: KeyValueStore, id: string): Promise<
 export async function removeCachedTranscript(store: KeyValueStore, id: string): Promise<void> {
   await store.removeItem(SUMMARY_PREFIX + id);
   await store.removeItem(TRANSCRIPT_PREFIX + id);
+}
+
+export async function removeCachedTranscripts(store: KeyValueStore): Promise<void> {
+  const keys = (await store.getAllKeys()).filter(
+    (key) => key.startsWith(SUMMARY_PREFIX) || key.startsWith(TRANSCRIPT_PREFIX),
+  );
+  await Promise.all(keys.map((key) => store.removeItem(key)));
 }
 
 function foldText(text: string): string {

@@ -9,9 +9,14 @@ import { type Account, useAccount } from "../account";
 import { getData, hasErrorCode, isTransientError } from "../api";
 import { removeDraft } from "../editor/drafts";
 import type { KeyValueStore } from "../platform";
-import { cacheTranscript, readCachedTranscript, removeCachedTranscript } from "./offlineCache";
+import {
+  cacheTranscript,
+  listCachedTranscripts,
+  readCachedTranscript,
+  removeCachedTranscript,
+} from "./offlineCache";
 import { refreshLibrary, transcriptKeys } from "./queryKeys";
-import type { Transcript } from "./types";
+import type { Transcript, TranscriptListItem } from "./types";
 
 export type LoadedTranscript = {
   transcript: Transcript;
@@ -42,6 +47,26 @@ export async function loadTranscript(
   }
 }
 
+/**
+ * Removes the device's copies of transcripts that were deleted on another device. `items` is one
+ * page of the whole library, newest first; a copy dated within it and missing from it is checked.
+ */
+export async function pruneDeviceCopies(
+  account: Pick<Account, "api" | "storage">,
+  items: readonly TranscriptListItem[],
+  { isFirstPage, isLastPage }: { isFirstPage: boolean; isLastPage: boolean },
+): Promise<void> {
+  const listedTimes = items.map(({ createdAt }) => Date.parse(createdAt));
+  const maxTime = isFirstPage ? Infinity : Math.max(...listedTimes);
+  const minTime = isLastPage ? -Infinity : Math.min(...listedTimes);
+  for (const { id, createdAt } of await listCachedTranscripts(account.storage, "", "date")) {
+    const time = Date.parse(createdAt);
+    if (time < minTime || time > maxTime || items.some((item) => item.id === id)) continue;
+    // Only a 404 removes the copies: the page may be older than the transcript.
+    await loadTranscript(account, id).catch(() => undefined);
+  }
+}
+
 export function useTranscript(
   transcriptId: string,
   options: { getRefetchInterval?: (loaded: LoadedTranscript) => number | false } = {},
@@ -61,7 +86,10 @@ export async function storeSavedTranscript(
   transcript: Transcript,
 ): Promise<void> {
   const loaded: LoadedTranscript = { transcript, isOffline: false };
-  account.queryClient.setQueryData(transcriptKeys.detail(transcript.id), loaded);
+  const queryKey = transcriptKeys.detail(transcript.id);
+  // A refetch that began before the save would put the older revision back.
+  await account.queryClient.cancelQueries({ queryKey });
+  account.queryClient.setQueryData(queryKey, loaded);
   void refreshLibrary(account.queryClient);
   await cacheTranscript(account.storage, transcript).catch(() => undefined);
 }

@@ -5,6 +5,7 @@ import { type Account, useAccount } from "../account";
 import { getData, isTransientError } from "../api";
 import { listCachedTranscripts } from "./offlineCache";
 import { transcriptKeys } from "./queryKeys";
+import { pruneDeviceCopies } from "./transcriptQueries";
 import type { LibrarySort, TranscriptListItem } from "./types";
 
 export const MAX_SEARCH_LENGTH = 200;
@@ -35,7 +36,13 @@ export async function loadListPage(
 ): Promise<ListPage> {
   try {
     const params = { query: { q: query, sort, offset, limit: PAGE_SIZE } };
-    return { ...(await getData(api.http.GET("/transcripts", { params }))), isOffline: false };
+    const page = await getData(api.http.GET("/transcripts", { params }));
+    if (query === "" && sort === "date") {
+      const position = { isFirstPage: offset === 0, isLastPage: page.nextOffset === null };
+      // The next load of the list prunes again after a failure.
+      pruneDeviceCopies({ api, storage }, page.items, position).catch(() => undefined);
+    }
+    return { ...page, isOffline: false };
   } catch (error) {
     if (offset > 0 || !isTransientError(error)) throw error;
     const items = await listCachedTranscripts(storage, query, sort);

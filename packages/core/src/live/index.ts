@@ -1,3 +1,4 @@
+export { MAX_SPEAKER_LABEL_LENGTH, MAX_TITLE_LENGTH } from "../transcripts";
 export { systemClock } from "./clock";
 export * from "./devices";
 export { createProcessLocks } from "./locks";
@@ -11,10 +12,4 @@ export {
 } from "./react/hooks";
 export { LiveProvider } from "./react/LiveProvider";
 export type * from "./state";
-export {
-  describePause,
-  describeUnsentSessions,
-  LIVE_TEXT,
-  MAX_SPEAKER_LABEL_LENGTH,
-  MAX_TITLE_LENGTH,
-} from "./text";
+export { describePause, describeUnsentSessions, LIVE_TEXT } from "./text";

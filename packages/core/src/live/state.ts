@@ -42,6 +42,8 @@ export type NoticeKind =
   | "timeLimitReached"
   | "replaced"
   | "rejected"
+  | "unsupportedLanguage"
+  | "audioNotSaved"
   | "deleted"
   | "saveFailed";
 

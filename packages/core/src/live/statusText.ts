@@ -90,6 +90,18 @@ const NOTICES: Record<NoticeKind, NoticeText> = {
     title: "Captions stopped",
     detail: "The server ended this session. Save this transcript, then start again.",
   },
+  unsupportedLanguage: {
+    tone: "danger",
+    title: "The server can't caption this language",
+    detail: "Choose another language in Settings, then start again.",
+    isDismissible: true,
+  },
+  audioNotSaved: {
+    tone: "warning",
+    title: "Storage was full — some audio was not saved",
+    detail: "The captions are in your Library. Delete something there to make room for recordings.",
+    isDismissible: true,
+  },
   deleted: {
     tone: "danger",
     title: "This transcript was deleted",

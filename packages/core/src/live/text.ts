@@ -1,7 +1,4 @@
-import { formatCount, formatTime } from "../format";
-
-export const MAX_TITLE_LENGTH = 120;
-export const MAX_SPEAKER_LABEL_LENGTH = 40;
+import { formatCount } from "../format";
 
 export const LIVE_TEXT = {
   accuracyNotice: {
@@ -33,24 +30,10 @@ export const LIVE_TEXT = {
   jumpToLatest: "Jump to latest",
 } as const;
 
-export function describeGap({ startMs, endMs }: { startMs: number; endMs: number }): string {
-  const [start, end] = [formatTime(startMs), formatTime(endMs)];
-  return start === end
-    ? `No captions for a moment at ${start}`
-    : `No captions from ${start} to ${end}`;
-}
-
 export function describePause(heldCaptionCount: number): string {
   return heldCaptionCount === 0
     ? "Paused. Sayline is still listening."
     : `Paused. ${formatCount(heldCaptionCount, "new caption")} waiting.`;
-}
-
-/** Returns `text` as the server accepts it: trimmed, without NUL or half a surrogate pair. */
-export function cleanText(text: string, maxLength: number): string {
-  const isStorable = (character: string): boolean =>
-    character !== "\0" && !/^[\ud800-\udfff]$/.test(character);
-  return [...text.trim()].filter(isStorable).slice(0, maxLength).join("").trim();
 }
 
 export function describeUnsentSessions(sessionCount: number): string {

@@ -4,6 +4,12 @@ import type { KeyValueStore } from "./storage";
 
 export type CredentialStore = Omit<KeyValueStore, "getAllKeys">;
 
+/** Carries a sign-out or account deletion to the other tabs that share this device's storage. */
+export type SignOutChannel = {
+  publish(userId: string): void;
+  subscribe(listener: (userId: string) => void): void;
+};
+
 /** What every client hands to core. */
 export type PlatformServices = {
   apiUrl: string;
@@ -15,5 +21,7 @@ export type PlatformServices = {
   /** Holds journals, drafts and cached transcripts, which can be megabytes each. */
   storage: KeyValueStore;
   network: NetworkMonitor;
+  /** Absent where the app runs as a single process. */
+  signOutChannel?: SignOutChannel;
   getRandomBytes(byteCount: number): Uint8Array;
 };

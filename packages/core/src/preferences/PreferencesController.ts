@@ -2,6 +2,7 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
+import type { DeviceData } from "../account";
 import { type ApiClient, getData, isTransientError } from "../api";
 import { type KeyValueStore, readStoredValue, writeStoredValue } from "../platform";
 import { type Preferences, type PreferenceSection, preferencesSchema } from "./schema";
@@ -32,7 +33,7 @@ function pickSections(
 }
 
 /** Applies changes at once, caches them on the device, and sends them when it can. */
-export class PreferencesController {
+export class PreferencesController implements DeviceData {
   readonly store = createStore<PreferencesState>(() => ({
     preferences: null,
     unsentSections: [],
@@ -75,6 +76,17 @@ export class PreferencesController {
     clearTimeout(this.timer);
     this.latestSync = this.latestSync.then(() => this.exchangeWithServer());
     return this.latestSync;
+  }
+
+  /** Tries once to send the unsent sections, and returns true if any remain. */
+  async hasUnsentData(): Promise<boolean> {
+    if (this.store.getState().unsentSections.length > 0) await this.sync();
+    return this.store.getState().unsentSections.length > 0;
+  }
+
+  /** The cached copy is in the account's storage, which sign-out destroys. */
+  clear(): void {
+    this.stop();
   }
 
   private async exchangeWithServer(): Promise<void> {

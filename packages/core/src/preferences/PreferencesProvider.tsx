@@ -2,7 +2,7 @@ import { focusManager } from "@tanstack/react-query";
 import { createContext, type ReactNode, use, useCallback, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
-import { useAccount } from "../account";
+import { useAccount, useDeviceData } from "../account";
 import { describeError, isTransientError } from "../api";
 import { PreferencesController } from "./PreferencesController";
 import type { DisplaySettings, Preferences } from "./schema";
@@ -37,6 +37,8 @@ export function PreferencesProvider({ renderFallback, children }: Props): ReactN
       controller.stop();
     };
   }, [controller, network]);
+
+  useDeviceData(controller);
 
   if (!isLoaded) return renderFallback({ error, retry: () => void controller.sync() });
   return <PreferencesContext value={controller}>{children}</PreferencesContext>;

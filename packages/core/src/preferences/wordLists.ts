@@ -1,3 +1,5 @@
+import { cleanText } from "../transcripts";
+
 const MAX_WORD_LENGTH = 60;
 const MAX_WORD_COUNT = 200;
 
@@ -22,7 +24,7 @@ export type AddWordResult = { words: string[]; error?: never } | { words?: never
 
 /** Appends `input` to an attention or vocabulary list, or says why it cannot be added. */
 export function addWord(words: readonly string[], input: string): AddWordResult {
-  const word = input.trim().replace(/\s+/g, " ");
+  const word = cleanText(input).replace(/\s+/g, " ");
   if (!/[\p{L}\p{N}]/u.test(word)) return { error: "Type a name or a word first." };
   if (word.length > MAX_WORD_LENGTH) return { error: `Use at most ${MAX_WORD_LENGTH} characters.` };
   if (words.some((existing) => existing.toLowerCase() === word.toLowerCase())) {

@@ -1,8 +1,8 @@
 import type { Account, DeviceData } from "../account";
-import { hasErrorCode, isTransientError } from "../api";
+import { isTransientError } from "../api";
 import type { FileSource, PickedFile } from "./files";
 import { type JournalEntry, readJournal, writeJournalEntry } from "./journal";
-import { FileReadError, openUpload, sendRemainingBytes } from "./transfer";
+import { FileReadError, hasUploadEnded, openUpload, sendRemainingBytes } from "./transfer";
 import { type LocalUpload, UploadList } from "./UploadList";
 
 const RETRY_DELAYS_MS = [1000, 2000, 5000, 10_000];
@@ -114,14 +114,15 @@ export class UploadManager implements DeviceData {
     this.attempts.set(transcriptId, { abort, completion: runAttempt() });
   }
 
-  hasUnsentData(): boolean {
-    return this.list.getUploads().some(({ isCancelled }) => !isCancelled);
+  // Both read the journal, which also holds the uploads that another tab has begun.
+  async hasUnsentData(): Promise<boolean> {
+    return (await readJournal(this.account.storage)).some(({ isCancelled }) => !isCancelled);
   }
 
   async clear(): Promise<void> {
     this.stop();
-    const uploads = this.list.getUploads();
-    await Promise.all(uploads.map(({ transcriptId }) => this.list.removeUpload(transcriptId)));
+    const entries = await readJournal(this.account.storage);
+    await Promise.all(entries.map(({ transcriptId }) => this.list.removeUpload(transcriptId)));
   }
 
   private resumeUploads(): void {
@@ -158,8 +159,7 @@ export class UploadManager implements DeviceData {
         }
       }
     } catch (error) {
-      // A transcript that was deleted, or whose upload expired, takes no more bytes.
-      if (!hasErrorCode(error, "not_found") && !hasErrorCode(error, "upload_expired")) throw error;
+      if (!(await hasUploadEnded(api, id, error))) throw error;
     }
     await listener.onEnded(id);
     if (!signal.aborted) await this.list.removeUpload(id);

@@ -24,6 +24,18 @@ export function openUpload({ http }: ApiClient, entry: JournalEntry): Promise<Tr
   return getData(http.POST("/transcripts", { body: { id, source: "file", language, file } }));
 }
 
+/** Returns true if `error` arose because the transcript `id` takes no more bytes. */
+export async function hasUploadEnded(api: ApiClient, id: string, error: unknown): Promise<boolean> {
+  if (!(error instanceof FileReadError)) {
+    return hasErrorCode(error, "not_found") || hasErrorCode(error, "upload_expired");
+  }
+  // Another tab removes the file once it has sent the last byte or cancelled the upload.
+  return getData(api.http.GET("/transcripts/{id}", { params: { path: { id } } })).then(
+    ({ status }) => status !== "uploading",
+    (cause: unknown) => hasErrorCode(cause, "not_found"),
+  );
+}
+
 async function readChunk(fileSource: FileSource, key: string, start: number, end: number) {
   const bytes = await fileSource.readRange(key, start, end).catch((cause: unknown) => {
     throw new FileReadError(key, start, end, cause);

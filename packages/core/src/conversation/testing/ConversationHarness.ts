@@ -15,7 +15,7 @@ function createWav(): Uint8Array {
   return wav;
 }
 
-export function createMemoryPhraseCache(): PhraseCache & { entries: Map<string, Uint8Array> } {
+function createMemoryPhraseCache(): PhraseCache & { entries: Map<string, Uint8Array> } {
   const entries = new Map<string, Uint8Array>();
   return {
     entries,

@@ -119,3 +119,10 @@ test("places a gap marker between the segments around it", () => {
     { id: "s2" },
   ]);
 });
+
+test("shows no gap marker for a range too short to hold a word", () => {
+  const { editor } = createEditorHarness({
+    uncoveredRanges: [{ startSample: 192_000, endSample: 193_600 }],
+  });
+  expect(editor.store.getState().rows.map(({ kind }) => kind)).not.toContain("gap");
+});

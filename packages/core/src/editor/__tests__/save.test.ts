@@ -165,3 +165,14 @@ test("a merge does not cover words that a refetch found in a gap", () => {
   harness.editor.receiveTranscript(harness.server.transcript);
   expect(harness.editor.mergeWithNext("s0")).toBe(false);
 });
+
+test("saves a pasted title and name without the characters that the server refuses", async () => {
+  const { editor, server } = createEditorHarness();
+  editor.setTitle("Plan\0ning");
+  editor.renameSpeaker("A", "Host\ud83d");
+  await editor.save();
+  expect([server.transcript.title, server.transcript.speakers[0]?.label]).toEqual([
+    "Planning",
+    "Host",
+  ]);
+});

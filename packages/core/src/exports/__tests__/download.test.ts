@@ -1,3 +1,4 @@
+import { NetworkError } from "../../api";
 import { createFakeFetch, createTestAccount } from "../../testing";
 import { downloadExport, parseFileName } from "../download";
 
@@ -24,4 +25,13 @@ test.each([
   const file = await downloadExport(createTestAccount({ fetch }).api, transcriptIds, "vtt");
   expect(file).toMatchObject({ name: "Export", mediaType: "text/vtt" });
   expect(new TextDecoder().decode(file.bytes)).toBe(expectedQuery);
+});
+
+test("rejects a body that is shorter than its Content-Length", async () => {
+  const headers = { "Content-Disposition": 'attachment; filename="Export"', "Content-Length": "9" };
+  const fetch = createFakeFetch({
+    "GET /transcripts/t1/export": () => new Response("Half", { headers }),
+  });
+  const download = downloadExport(createTestAccount({ fetch }).api, ["t1"], "txt");
+  await expect(download).rejects.toBeInstanceOf(NetworkError);
 });

@@ -1,10 +1,12 @@
 import { createErrorResponse, createFakeFetch, createTestAccount } from "../../testing";
+import { cacheTranscript } from "../offlineCache";
 import { loadTranscript } from "../transcriptQueries";
 import { loadListPage } from "../useTranscriptList";
 
 const TRANSCRIPT = {
   id: "one",
   title: "Café order",
+  revision: 1,
   createdAt: "2027-01-06T09:00:00Z",
   segments: [{ text: "A flat white, please." }],
   speakers: [],
@@ -46,4 +48,45 @@ test("a transcript deleted on another device leaves the cache", async () => {
   await expect(loadTranscript(account, "one")).rejects.toMatchObject({ code: "not_found" });
 
   expect(await account.storage.getAllKeys()).toEqual([]);
+});
+
+test("a response from before a save does not replace the saved offline copy", async () => {
+  const { account } = await openTranscriptThenDisconnect();
+  await cacheTranscript(account.storage, { ...TRANSCRIPT, revision: 2 });
+
+  await cacheTranscript(account.storage, TRANSCRIPT);
+
+  expect((await loadTranscript(account, "one")).transcript.revision).toBe(2);
+});
+
+async function loadListWithoutTranscript(page, getTranscript) {
+  const { account, routes } = await openTranscriptThenDisconnect();
+  routes["GET /transcripts"] = () => page;
+  routes[ROUTE] = getTranscript;
+  await listTitles(account);
+  await new Promise((resolve) => setTimeout(resolve));
+  return account.storage.getAllKeys();
+}
+
+test("a deleted transcript leaves the cache when the list skips it", async () => {
+  const getTranscript = () => createErrorResponse(404, "not_found");
+
+  expect(await loadListWithoutTranscript({ items: [], nextOffset: null }, getTranscript)).toEqual(
+    [],
+  );
+});
+
+test("a transcript that the list skips stays cached if the server still has it", async () => {
+  const keys = await loadListWithoutTranscript({ items: [], nextOffset: null }, () => TRANSCRIPT);
+
+  expect(keys).toContain("transcripts.v1/one");
+});
+
+test("a transcript that belongs on a later page is not requested", async () => {
+  const getTranscript = jest.fn();
+  const items = [{ id: "two", title: "Newer", createdAt: "2027-01-07T09:00:00Z" }];
+
+  await loadListWithoutTranscript({ items, nextOffset: 1 }, getTranscript);
+
+  expect(getTranscript).not.toHaveBeenCalled();
 });

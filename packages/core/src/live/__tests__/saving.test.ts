@@ -1,3 +1,5 @@
+import { ApiError } from "../../api";
+import { createProcessLocks } from "../locks";
 import { ConsentSwitch } from "../session/ConsentSwitch";
 import { LiveHarness, startSession } from "../testing/LiveHarness";
 
@@ -70,12 +72,40 @@ describe("Stop and Save", () => {
     expect(live.state).toMatchObject({ phase: "naming", notice: { kind: "saveFailed" } });
   });
 
+  it("says so when the server had no room for audio that was recorded offline", async () => {
+    const live = await speakOffline();
+    await live.stopAndSave();
+    live.server.isSavingAudio = false;
+    await restoreNetwork(live);
+    expect(live.state).toMatchObject({ phase: "idle", notice: { kind: "audioNotSaved" } });
+  });
+
   it("says so when the transcript was deleted on another device", async () => {
     const live = await startSession({ saveAudio: true });
     live.server.transcripts.clear();
     expect(await live.stopAndSave()).toBeNull();
     expect(live.state).toMatchObject({ phase: "idle", notice: { kind: "deleted" } });
     await expectCleanDevice(live);
+  });
+});
+
+describe("a language that the server refuses", () => {
+  async function startRefusedSession({ saveAudio }: { saveAudio: boolean }) {
+    const live = new LiveHarness();
+    const refusal = new ApiError(422, "unsupported_language", "No model is installed.");
+    jest.spyOn(live.server, "create").mockRejectedValue(refusal);
+    return live.start({ saveAudio });
+  }
+
+  it("ends the session with the cause, and leaves nothing to send", async () => {
+    const live = await startRefusedSession({ saveAudio: false });
+    expect(live.state).toMatchObject({ phase: "idle", notice: { kind: "unsupportedLanguage" } });
+    await expectCleanDevice(live);
+  });
+
+  it("lets the user keep or discard a recording", async () => {
+    const live = await startRefusedSession({ saveAudio: true });
+    expect(live.state).toMatchObject({ phase: "naming", notice: { kind: "unsupportedLanguage" } });
   });
 });
 
@@ -106,6 +136,24 @@ describe("the journal", () => {
       edits: [{ text: "Thank you" }],
     });
     await expectCleanDevice(live);
+  });
+
+  it("keeps a typed line that a proxy refused in the server's place", async () => {
+    const live = await startSession();
+    const proxyError = new ApiError(404, "unexpected_response", "HTTP 404 with no error body.");
+    jest.spyOn(live.server, "applyEdit").mockRejectedValueOnce(proxyError);
+    live.actions.addTypedLine("Thank you");
+    await live.stopAndSave();
+    expect(live.server.transcript.edits).toMatchObject([{ text: "Thank you" }]);
+  });
+
+  it("is not claimed by an account whose session ended during the launch", async () => {
+    const live = await speakOffline();
+    await live.relaunch();
+    const locks = createProcessLocks();
+    live.launch(locks).deactivate();
+    await live.clock.advance(1000);
+    expect(await locks.tryAcquire("live-session.id-0")).not.toBeNull();
   });
 
   it("leaves a session that is running in another tab alone", async () => {

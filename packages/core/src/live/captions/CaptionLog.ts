@@ -1,10 +1,10 @@
 import type { AttentionMonitor, CaptionOrigin, TextSpan, TimedText } from "../../attention";
+import { getDefaultSpeakerLabel, getSpeakerIndex, TYPED_SPEAKER_KEY } from "../../transcripts";
 import type { CaptionRow, CaptionTextRow, PartialCaption } from "../state";
 import type { SavedSegment } from "../sync/transcriptGateway";
 import { CaptionRows, isTextRow } from "./CaptionRows";
 import { GapMarkers } from "./GapMarkers";
 
-const TYPED_SPEAKER_KEY = "ME";
 const UNCLEAR_LABEL = "Speech was unclear";
 
 type TimedPartial = TimedText & PartialCaption;
@@ -96,10 +96,8 @@ export class CaptionLog {
 
   private putTextRow(kind: CaptionTextRow["kind"], segment: SavedSegment, spans: TextSpan[]): void {
     const { id, startMs, text, speakerKey } = segment;
-    // The server assigns the keys A, B, C… in order of first speech.
-    const speakerIndex = kind === "typed" ? 0 : speakerKey.charCodeAt(0) - "A".charCodeAt(0);
-    const defaultLabel = kind === "typed" ? "Me" : `Speaker ${speakerIndex + 1}`;
-    const speakerLabel = this.speakerNames.get(speakerKey) ?? defaultLabel;
+    const speakerLabel = this.speakerNames.get(speakerKey) ?? getDefaultSpeakerLabel(speakerKey);
+    const speakerIndex = getSpeakerIndex(speakerKey);
     const speaker = { speakerKey, speakerLabel, speakerIndex, isTurnStart: true };
     this.list.put({ kind, id, startMs, text, spans, ...speaker, isBookmarked: false });
   }

@@ -1,13 +1,9 @@
 import { formatTime } from "../../format";
-import { mergeRanges, type SampleRange, toMs } from "../audio/sampleTime";
-import { describeGap } from "../text";
+import { createGapRows, describeGap } from "../../transcripts";
+import { mergeRanges, type SampleRange } from "../audio/sampleTime";
 import type { CaptionRows } from "./CaptionRows";
 
-/** A shorter gap cannot hold a word. */
-const MIN_GAP_MS = 200;
 const OUTAGE_ROW_ID = "outage";
-
-const getRowId = (range: SampleRange): string => `gap-${range.startSample}`;
 
 /** Marks the time without captions: the outage in progress, and audio that is lost for good. */
 export class GapMarkers {
@@ -31,13 +27,10 @@ export class GapMarkers {
   }
 
   addLostRanges(ranges: readonly SampleRange[]): void {
-    for (const range of this.lostRanges) this.rows.remove(getRowId(range));
+    for (const gap of createGapRows(this.lostRanges)) this.rows.remove(gap.id);
     this.lostRanges = mergeRanges([...this.lostRanges, ...ranges]);
-    for (const range of this.lostRanges) {
-      const [startMs, endMs] = [toMs(range.startSample), toMs(range.endSample)];
-      if (endMs - startMs < MIN_GAP_MS) continue;
-      const label = describeGap({ startMs, endMs });
-      this.rows.put({ kind: "gap", id: getRowId(range), startMs, label });
+    for (const gap of createGapRows(this.lostRanges)) {
+      this.rows.put({ kind: "gap", id: gap.id, startMs: gap.startMs, label: describeGap(gap) });
     }
   }
 }

@@ -1,3 +1,4 @@
+import { hasErrorCode } from "../../api";
 import type { AudioFrame } from "../audio/sampleTime";
 import { getBackoffMs } from "../backoff";
 import type { LiveDependencies } from "../dependencies";
@@ -116,8 +117,10 @@ export class LiveChannel {
     try {
       await this.sync.createTranscript();
       if (this.attempt === attempt) attempt.connection = this.openConnection();
-    } catch {
-      if (this.attempt === attempt) this.failAttempt();
+    } catch (error) {
+      if (this.attempt !== attempt) return;
+      if (hasErrorCode(error, "unsupported_language")) this.reject("unsupportedLanguage");
+      else this.failAttempt();
     }
   }
 
@@ -140,12 +143,13 @@ export class LiveChannel {
 
   private handleClose(code: number | undefined): void {
     const rejection = code === undefined ? undefined : REJECTIONS[code];
-    if (rejection && !this.isClosing) {
-      this.close();
-      this.listener.onRejection(rejection);
-    } else {
-      this.failAttempt(code === CLOSE_AT_CAPACITY);
-    }
+    if (rejection && !this.isClosing) this.reject(rejection);
+    else this.failAttempt(code === CLOSE_AT_CAPACITY);
+  }
+
+  private reject(rejection: Rejection): void {
+    this.close();
+    this.listener.onRejection(rejection);
   }
 
   private failAttempt(isAtCapacity = false): void {

@@ -6,7 +6,7 @@ export type ServerMessage = Schemas["LiveServerMessage"];
 export type MessageOf<Type> = Extract<ServerMessage, { type: Type }>;
 
 /** Why the server ended a session for good. */
-export type Rejection = "rejected" | "replaced" | "timeLimitReached";
+export type Rejection = "rejected" | "replaced" | "timeLimitReached" | "unsupportedLanguage";
 
 export const CLOSE_AT_CAPACITY = 1013;
 

@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react";
 
 import { type Account, type DeviceData, useAccount, useDeviceData } from "../../account";
@@ -54,6 +55,11 @@ export function LiveProvider({ devices, children }: Props): ReactElement {
     [controller, language, attention],
   );
   useEffect(() => controller.activate(), [controller]);
+  // Another tab may have closed during its session.
+  useEffect(
+    () => focusManager.subscribe((isFocused) => isFocused && controller.reconciler.reconcile()),
+    [controller],
+  );
   useDeviceData(services.deviceData);
 
   return <LiveContext value={services}>{children}</LiveContext>;

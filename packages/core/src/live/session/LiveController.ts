@@ -1,13 +1,13 @@
 import { formatDateTime } from "../../format";
+import { cleanText, MAX_TITLE_LENGTH } from "../../transcripts";
 import { withTimeout } from "../clock";
 import type { Rejection } from "../connection/protocol";
 import type { LiveDependencies, LiveSettings } from "../dependencies";
 import { MicrophoneError } from "../devices";
-import type { LivePhase, SaveResult, StartOptions } from "../state";
+import type { LivePhase, Notice, SaveResult, StartOptions } from "../state";
 import { describeNotice, describeStatus } from "../statusText";
 import { createJournalEntry } from "../sync/journal";
 import { Reconciler } from "../sync/Reconciler";
-import { cleanText, MAX_TITLE_LENGTH } from "../text";
 import { LiveFeed } from "./LiveFeed";
 import { LiveSession } from "./LiveSession";
 
@@ -19,6 +19,8 @@ export class LiveController {
   readonly feed: LiveFeed;
   readonly reconciler: Reconciler;
   session: LiveSession | null = null;
+  /** Waits until no session is on screen. */
+  private pendingNotice: Notice | null = null;
   private started: Promise<void> = Promise.resolve();
   private stopped: Promise<void> = Promise.resolve();
 
@@ -27,7 +29,7 @@ export class LiveController {
     private settings: LiveSettings,
   ) {
     this.feed = new LiveFeed(dependencies.devices);
-    this.reconciler = new Reconciler(dependencies);
+    this.reconciler = new Reconciler(dependencies, () => this.reportUnsavedAudio());
   }
 
   get phase(): LivePhase {
@@ -127,11 +129,21 @@ export class LiveController {
   }
 
   private end(reason: Rejection): void {
-    this.stop();
+    // A refused transcript has no captions, so only a recording or typed lines are worth saving.
+    const entry = this.session?.sync.record.entry;
+    const isEmpty = reason === "unsupportedLanguage" && !entry?.saveAudio && !entry?.edits.length;
+    if (isEmpty) void this.discard();
+    else this.stop();
     const notice = describeNotice(reason);
     this.feed.update({ notice });
     this.feed.announce(notice.title);
     this.dependencies.devices.haptics.vibrate("warning");
+  }
+
+  private reportUnsavedAudio(): void {
+    const notice = describeNotice("audioNotSaved");
+    if (this.session) this.pendingNotice = notice;
+    else this.feed.update({ notice });
   }
 
   private failStart(error: unknown): void {
@@ -145,6 +157,7 @@ export class LiveController {
   private closeSession(): void {
     this.session?.close();
     this.session = null;
-    this.feed.reset();
+    this.feed.reset({ notice: this.pendingNotice });
+    this.pendingNotice = null;
   }
 }

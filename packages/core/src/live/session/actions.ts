@@ -1,6 +1,6 @@
+import { cleanText, MAX_SPEAKER_LABEL_LENGTH } from "../../transcripts";
 import { MAX_SESSION_MS } from "../audio/sampleTime";
 import type { LiveActions } from "../state";
-import { cleanText, MAX_SPEAKER_LABEL_LENGTH } from "../text";
 import type { LiveController } from "./LiveController";
 
 /** What Conversation needs from the session. */

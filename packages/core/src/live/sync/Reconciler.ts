@@ -20,8 +20,13 @@ export class Reconciler {
   readonly unsentCount = createStore<number>(() => 0);
   private readonly claims = new Map<string, Claim>();
   private readonly scan: RetryingTask;
+  /** False after `releaseAll`, when a claim would hold its lock with a token that no longer works. */
+  private isActive = false;
 
-  constructor(private readonly dependencies: LiveDependencies) {
+  constructor(
+    private readonly dependencies: LiveDependencies,
+    private readonly onUnsavedAudio: () => void,
+  ) {
     const { devices, getRandom } = dependencies;
     this.scan = new RetryingTask(() => this.claimAbandonedEntries(), devices.clock, getRandom);
   }
@@ -65,6 +70,7 @@ export class Reconciler {
         }
         this.release(claim);
         onLibraryChange(transcriptId);
+        if (claim.sync.hasUnsavedAudio) this.onUnsavedAudio();
       };
       claim.completion?.cancel();
       claim.completion = new RetryingTask(attempt, devices.clock, getRandom);
@@ -73,8 +79,9 @@ export class Reconciler {
     });
   }
 
-  /** Call at launch and when the network returns. */
+  /** Call at launch, when the network returns and when the app gains focus. */
   reconcile(): void {
+    this.isActive = true;
     for (const claim of this.claims.values()) claim.completion?.request();
     this.scan.request();
   }
@@ -96,6 +103,7 @@ export class Reconciler {
 
   /** Stops all retries. The entries stay in the journal for the next launch. */
   releaseAll(): void {
+    this.isActive = false;
     for (const claim of this.claims.values()) this.release(claim);
   }
 
@@ -112,8 +120,11 @@ export class Reconciler {
       const releaseLock = await this.tryLock(transcriptId);
       if (!releaseLock) continue;
       // The previous holder of the lock may have changed or removed the entry.
-      const entry = await readJournalEntry(storage, transcriptId);
-      if (!entry) {
+      const entry = await readJournalEntry(storage, transcriptId).catch((error: unknown) => {
+        releaseLock();
+        throw error;
+      });
+      if (!entry || !this.isActive) {
         releaseLock();
         continue;
       }

@@ -14,12 +14,16 @@ interface BackfillOptions {
   signal?: AbortSignal;
 }
 
+/** `unexpected_response` comes from a proxy, so it says nothing about the request itself. */
 function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== 401 && !isTransientError(error);
+  if (!(error instanceof ApiError) || isTransientError(error)) return false;
+  return error.status !== 401 && error.code !== "unexpected_response";
 }
 
 /** Brings the server up to date with one session. Every step is idempotent and may be retried. */
 export class TranscriptSync {
+  /** The server captioned backfilled audio but had no room to store it. */
+  hasUnsavedAudio = false;
   // Two queues, so that a typed line never waits behind a long backfill.
   private readonly enqueueEdit = createSerialQueue();
   private readonly enqueueAudio = createSerialQueue();
@@ -75,6 +79,7 @@ export class TranscriptSync {
         await backfillRange(range, this.audio, async (chunk) => {
           const result = await this.gateway.backfill(this.transcriptId, chunk, signal);
           onSegments?.(result.segments);
+          if (this.record.entry.saveAudio && !result.isSavingAudio) this.hasUnsavedAudio = true;
           return result.uncoveredRanges;
         });
       }

@@ -14,7 +14,11 @@ type CoveredSegments = Coverage & { segments: SavedSegment[] };
 export interface TranscriptGateway {
   create(entry: JournalEntry): Promise<void>;
   get(transcriptId: string, signal?: AbortSignal): Promise<CoveredSegments>;
-  backfill(transcriptId: string, chunk: AudioChunk, signal?: AbortSignal): Promise<CoveredSegments>;
+  backfill(
+    transcriptId: string,
+    chunk: AudioChunk,
+    signal?: AbortSignal,
+  ): Promise<CoveredSegments & { isSavingAudio: boolean }>;
   applyEdit(transcriptId: string, edit: Edit): Promise<unknown>;
   finish(transcriptId: string, title: string, endSample: number): Promise<void>;
   remove(transcriptId: string): Promise<void>;

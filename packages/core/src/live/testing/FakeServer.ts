@@ -54,7 +54,7 @@ export class FakeServer implements TranscriptGateway {
       recognizer.process(startSample, new Int16Array(bytes.slice().buffer));
       if (isLast) recognizer.flush();
       transcript.endSample = Math.max(transcript.endSample, endSample);
-      return { ...transcript.coverage, segments };
+      return { ...transcript.coverage, segments, isSavingAudio: this.isSavingAudio };
     });
   }
 

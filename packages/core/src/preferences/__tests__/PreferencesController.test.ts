@@ -94,3 +94,16 @@ test("the last change reaches the server through any outages and restarts", asyn
     { seed: 1, numRuns: 30 },
   );
 });
+
+test.each([true, false])(
+  "sign-out sends a change or warns (isReachable=%s)",
+  async (isReachable) => {
+    const { server, launchApp } = createSetup();
+    const controller = await launchApp();
+    server.isReachable = isReachable;
+
+    controller.update({ vocabulary: ["Ibuprofen"] });
+
+    expect(await controller.hasUnsentData()).toBe(!isReachable);
+  },
+);

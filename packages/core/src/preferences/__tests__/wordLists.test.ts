@@ -12,3 +12,7 @@ test.each([
 ])("refuses %s", (_name, words, input, expectedMessage) => {
   expect(addWord(words, input).error).toContain(expectedMessage);
 });
+
+test("a pasted word is stored without the characters that the server refuses", () => {
+  expect(addWord([], "Os\0lo\ud83d")).toEqual({ words: ["Oslo"] });
+});

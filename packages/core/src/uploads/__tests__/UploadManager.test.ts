@@ -4,6 +4,7 @@ import * as fc from "fast-check";
 
 import { createErrorResponse } from "../../testing";
 import { describeUpload } from "../status";
+import { UploadManager } from "../UploadManager";
 import { advanceUntil, createUploadHarness, type Fault } from "./uploadHarness";
 
 function createContent(byteCount: number): Buffer {
@@ -122,7 +123,26 @@ test("leaves no journal entry if the file cannot be retained", async () => {
 
 test("sign-out warns about an unfinished upload, then deletes its file", async () => {
   const { getManager, files } = await startInterruptedUpload();
-  expect(getManager().hasUnsentData()).toBe(true);
+  expect(await getManager().hasUnsentData()).toBe(true);
   await getManager().clear();
   expect(files.size).toBe(0);
+});
+
+test("sign-out also finds the upload that another tab began", async () => {
+  const { account, fileSource, files } = await startInterruptedUpload();
+  const otherManager = new UploadManager(account, fileSource);
+  expect(await otherManager.hasUnsentData()).toBe(true);
+  await otherManager.clear();
+  expect(files.size).toBe(0);
+});
+
+test("reports no failure when another tab has sent the file and removed it", async () => {
+  const harness = createUploadHarness(CONTENT);
+  harness.listener.onAccepted.mockImplementation(() => {
+    harness.server.received = CONTENT;
+    harness.files.clear();
+  });
+  await harness.startUpload();
+  await advanceUntil(() => harness.getUploads().length === 0);
+  expect(harness.listener.onFailed).not.toHaveBeenCalled();
 });

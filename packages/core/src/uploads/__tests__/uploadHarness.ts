@@ -81,6 +81,7 @@ export function createUploadHarness(content: Buffer, faults: Fault[] = []) {
     server,
     files,
     file,
+    fileSource,
     network,
     listener,
     account,
