@@ -6,7 +6,13 @@ import pytest
 from sayline.jobs.failures import FailureCause, JobFailedError
 from sayline.media import decoder, decoder_process
 from sayline.speech.audio import SAMPLE_RATE, decode_pcm
-from tests.support.media_files import FORMATS, encode_media
+from tests.support.media_files import (
+    FORMATS,
+    encode_channels,
+    encode_media,
+    encode_tracks,
+    make_tone,
+)
 
 
 @pytest.fixture
@@ -24,6 +30,12 @@ def approximate_seconds(seconds):
     return pytest.approx(seconds * SAMPLE_RATE, abs=0.15 * SAMPLE_RATE)
 
 
+def find_frequencies(samples):
+    """Return the frequencies, in Hz, of the audible tones in the middle of two seconds."""
+    amplitudes = np.abs(np.fft.rfft(samples[8000 : 8000 + SAMPLE_RATE])) * 2 / SAMPLE_RATE
+    return np.flatnonzero(amplitudes > 0.01).tolist()
+
+
 def get_failure_cause(function, *arguments):
     with pytest.raises(JobFailedError) as raised:
         function(*arguments)
@@ -36,7 +48,7 @@ def test_each_format_decodes_to_the_encoded_tone(decode, extension):
 
     assert media_type == FORMATS[extension][-1]
     assert len(samples) == approximate_seconds(2)
-    assert np.abs(np.fft.rfft(samples[8000 : 8000 + SAMPLE_RATE])).argmax() == 440
+    assert find_frequencies(samples) == [440]
 
 
 @pytest.mark.parametrize(("rate", "layout"), [(8000, "mono"), (16000, "mono"), (96000, "5.1")])
@@ -44,6 +56,41 @@ def test_any_rate_and_layout_is_converted(decode, rate, layout):
     _, samples = decode(encode_media("wav", rate=rate, layout=layout))
 
     assert len(samples) == approximate_seconds(2)
+
+
+@pytest.mark.parametrize("right_gain", [0, -1, -0.95])
+def test_a_silent_or_inverted_channel_does_not_cancel_the_other(decode, right_gain):
+    _, samples = decode(encode_channels(make_tone(440), right_gain * make_tone(440)))
+
+    assert find_frequencies(samples) == [440]
+
+
+@pytest.mark.parametrize("channel_count", [2, 3, 6, 9, 18])
+def test_every_channel_of_a_multitrack_recorder_is_kept(decode, channel_count):
+    frequencies = [300 + 100 * index for index in range(channel_count)]
+
+    _, samples = decode(encode_channels(*map(make_tone, frequencies)))
+
+    assert find_frequencies(samples) == frequencies
+
+
+def test_a_call_with_a_track_for_each_side_keeps_both_sides(decode):
+    _, samples = decode(encode_tracks((make_tone(440), "und"), (make_tone(660, seconds=3), "und")))
+
+    assert find_frequencies(samples) == [440, 660]
+    assert len(samples) == approximate_seconds(3)
+
+
+def test_a_track_in_another_language_is_left_out(decode):
+    _, samples = decode(encode_tracks((make_tone(440), "eng"), (make_tone(660), "fra")))
+
+    assert find_frequencies(samples) == [440]
+
+
+def test_a_file_that_ffmpeg_can_only_partly_read_is_unsupported(decode):
+    chained_streams = encode_media("ogg") + encode_media("ogg", layout="mono")
+
+    assert get_failure_cause(decode, chained_streams) is FailureCause.UNSUPPORTED_FORMAT
 
 
 def test_a_change_of_format_in_mid_file_keeps_both_parts(decode):

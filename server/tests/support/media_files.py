@@ -1,6 +1,7 @@
 """Media files that tests encode themselves."""
 
 import io
+import wave
 
 import av
 import numpy as np
@@ -22,6 +23,17 @@ FORMATS = {
 }
 
 
+def make_tone(frequency_hz, seconds=2, rate=TONE_RATE, amplitude=0.3):
+    return amplitude * np.sin(2 * np.pi * frequency_hz * np.arange(seconds * rate) / rate)
+
+
+def encode_samples(stream, samples, start_seconds=0):
+    frame = av.AudioFrame.from_ndarray(samples[np.newaxis].astype("f4"), "flt", "mono")
+    frame.sample_rate = stream.codec_context.sample_rate
+    frame.pts = start_seconds * frame.sample_rate
+    return stream.encode(frame) + stream.encode(None)
+
+
 def encode_media(
     extension,
     seconds=2,
@@ -41,16 +53,35 @@ def encode_media(
             video = container.add_stream(video_codec, FRAMES_PER_SECOND, width=64, height=48)
         if has_audio:
             audio = container.add_stream(audio_codec, rate, layout=layout)
-            tone = amplitude * np.sin(2 * np.pi * 440 * np.arange(seconds * rate) / rate)
-            frame = av.AudioFrame.from_ndarray(tone[np.newaxis].astype("f4"), "flt", "mono")
-            frame.sample_rate, frame.pts = rate, audio_start_seconds * rate
-            container.mux(audio.encode(frame) + audio.encode(None))
+            tone = make_tone(440, seconds, rate, amplitude)
+            container.mux(encode_samples(audio, tone, audio_start_seconds))
         if video_codec:
             for index in range(seconds * FRAMES_PER_SECOND):
                 picture = av.VideoFrame.from_ndarray(np.zeros((48, 64, 3), np.uint8))
                 picture.pts = index
                 container.mux(video.encode(picture))
             container.mux(video.encode(None))
+    return file.getvalue()
+
+
+def encode_channels(*channels):
+    """Return a WAV file without a channel layout, as multitrack recorders write it."""
+    file = io.BytesIO()
+    with wave.open(file, "wb") as writer:
+        writer.setparams((len(channels), 2, TONE_RATE, 0, "NONE", ""))
+        writer.writeframes((np.column_stack(channels) * 32767).astype("<i2").tobytes())
+    return file.getvalue()
+
+
+def encode_tracks(*tracks):
+    """Return an MP4 file with an audio track for each `(samples, language)` pair."""
+    file = io.BytesIO()
+    with av.open(file, "w", format="mp4") as container:
+        streams = [container.add_stream("aac", TONE_RATE, layout="mono") for _ in tracks]
+        for stream, (_, language) in zip(streams, tracks, strict=True):
+            stream.metadata["language"] = language
+        for stream, (samples, _) in zip(streams, tracks, strict=True):
+            container.mux(encode_samples(stream, samples))
     return file.getvalue()
 
 

@@ -3,18 +3,20 @@
 `decoder_process` runs this module's function in a process with time and memory limits.
 """
 
+import os
 from collections.abc import Callable, Iterator
-from itertools import groupby
 from pathlib import Path
 from typing import BinaryIO
 
 import av
+import numpy as np
 from av.container import InputContainer
 from av.stream import Disposition
 
 from sayline.jobs.failures import FailureCause, JobFailedError
 from sayline.media.limits import MAX_DURATION_SAMPLES
-from sayline.speech.audio import PCM_SAMPLE_BYTES, SAMPLE_RATE
+from sayline.media.resampling import resample_frames
+from sayline.speech.audio import PCM_SAMPLE_BYTES, Samples, decode_pcm, encode_pcm
 
 # Audio and video media types by FFmpeg demuxer.
 MEDIA_TYPES = {
@@ -30,27 +32,59 @@ MEDIA_TYPES = {
 # Without these, a playlist or concat script makes FFmpeg open other files and URLs.
 CONTAINER_OPTIONS = {"format_whitelist": ",".join(MEDIA_TYPES), "protocol_whitelist": "none"}
 
-# Timestamp gaps below this are rounding or jitter, and are not padded.
-MIN_GAP_SECONDS = 0.1
-
 
 def decode_file(source: Path, output: BinaryIO, on_progress: Callable[[float], None]) -> str:
-    """Write the audio track of `source` to `output` and return the container's media type."""
+    """Write the audio of `source` to `output`, which is also read, and return the media type."""
+    with source.open("rb") as file, open_container(file) as container:
+        media_type = get_media_type(container)
+        stream_indexes = [stream.index for stream in select_audio_streams(container)]
+
+    for done_count, stream_index in enumerate(stream_indexes):
+        output.seek(0)
+        for samples, read_fraction in decode_stream(source, stream_index):
+            add_samples(output, samples / np.float32(len(stream_indexes)))
+            if output.tell() > MAX_DURATION_SAMPLES * PCM_SAMPLE_BYTES:
+                raise JobFailedError(FailureCause.TOO_LONG)
+            on_progress((done_count + read_fraction) / len(stream_indexes))
+    if output.seek(0, os.SEEK_END) == 0:
+        raise JobFailedError(FailureCause.DAMAGED_FILE)
+    return media_type
+
+
+def select_audio_streams(container: InputContainer) -> list[av.AudioStream]:
+    """Return the main track and those recorded with it, such as the other side of a call.
+
+    A track with another codec or language is an alternative to the main one.
+    """
+    main_stream = container.streams.best("audio")
+    if not isinstance(main_stream, av.AudioStream):
+        raise JobFailedError(FailureCause.NO_AUDIO_TRACK)
+    if main_stream.codec_context is None:
+        raise JobFailedError(FailureCause.UNSUPPORTED_FORMAT)
+    return [
+        stream
+        for stream in container.streams.audio
+        if stream.codec_context is not None
+        and stream.codec_context.name == main_stream.codec_context.name
+        and stream.language == main_stream.language
+    ]
+
+
+def decode_stream(source: Path, stream_index: int) -> Iterator[tuple[Samples, float]]:
+    """Yield blocks of one track, each with the fraction of `source` that has been read."""
     size_bytes = source.stat().st_size
     with source.open("rb") as file, open_container(file) as container:
-        stream = container.streams.best("audio")
-        if not isinstance(stream, av.AudioStream):
-            raise JobFailedError(FailureCause.NO_AUDIO_TRACK)
-        sample_count = 0
-        for pcm in resample_frames(decode_frames(container, stream), get_start_time(container)):
-            sample_count += len(pcm) // PCM_SAMPLE_BYTES
-            if sample_count > MAX_DURATION_SAMPLES:
-                raise JobFailedError(FailureCause.TOO_LONG)
-            output.write(pcm)
-            on_progress(file.tell() / size_bytes)
-        if sample_count == 0:
-            raise JobFailedError(FailureCause.DAMAGED_FILE)
-        return get_media_type(container)
+        frames = decode_frames(container, stream_index)
+        for samples in resample_frames(frames, get_start_time(container)):
+            yield samples, file.tell() / size_bytes
+
+
+def add_samples(output: BinaryIO, samples: Samples) -> None:
+    """Add `samples` to the PCM at the position of `output`, extending it as needed."""
+    position = output.tell()
+    stored = decode_pcm(output.read(len(samples) * PCM_SAMPLE_BYTES))
+    output.seek(position)
+    output.write(encode_pcm(samples + np.pad(stored, (0, len(samples) - len(stored)))))
 
 
 def open_container(file: BinaryIO) -> InputContainer:
@@ -87,10 +121,10 @@ def get_start_time(container: InputContainer) -> float:
     return (container.start_time or 0) / av.time_base
 
 
-def decode_frames(container: InputContainer, stream: av.AudioStream) -> Iterator[av.AudioFrame]:
+def decode_frames(container: InputContainer, stream_index: int) -> Iterator[av.AudioFrame]:
     """Yield every frame that decodes: players also skip corrupt packets and a truncated end."""
-    if stream.codec_context is None:
-        raise JobFailedError(FailureCause.UNSUPPORTED_FORMAT)
+    stream = container.streams[stream_index]
+    assert isinstance(stream, av.AudioStream)
     try:
         for packet in container.demux(stream):
             try:
@@ -99,31 +133,5 @@ def decode_frames(container: InputContainer, stream: av.AudioStream) -> Iterator
                 continue
     except (av.EOFError, av.InvalidDataError):
         return
-
-
-def resample_frames(frames: Iterator[av.AudioFrame], start_time: float) -> Iterator[bytes]:
-    """Yield PCM, with silence where timestamps skip, so that captions align with the video."""
-    position_seconds = 0.0
-    for _, same_format_frames in groupby(frames, key=get_frame_format):
-        resampler = av.AudioResampler("s16", "mono", SAMPLE_RATE)
-        for frame in same_format_frames:
-            gap_seconds = 0.0 if frame.time is None else frame.time - start_time - position_seconds
-            if gap_seconds >= MIN_GAP_SECONDS:
-                yield from generate_silence(round(gap_seconds * SAMPLE_RATE))
-                position_seconds += gap_seconds
-            position_seconds += frame.samples / frame.sample_rate
-            yield from map(get_frame_pcm, resampler.resample(frame))
-        yield from map(get_frame_pcm, resampler.resample(None))
-
-
-def get_frame_format(frame: av.AudioFrame) -> tuple[str, str, int]:
-    return frame.format.name, frame.layout.name, frame.sample_rate
-
-
-def get_frame_pcm(frame: av.AudioFrame) -> bytes:
-    return bytes(frame.planes[0])[: frame.samples * PCM_SAMPLE_BYTES]
-
-
-def generate_silence(sample_count: int) -> Iterator[bytes]:
-    for start_sample in range(0, sample_count, SAMPLE_RATE):
-        yield bytes(min(SAMPLE_RATE, sample_count - start_sample) * PCM_SAMPLE_BYTES)
+    except av.PatchWelcomeError as error:
+        raise JobFailedError(FailureCause.UNSUPPORTED_FORMAT) from error

@@ -55,7 +55,7 @@ def decode_with_limits(source: Path, pcm_path: Path, timeout_seconds: float) -> 
             print("progress", printed_percent, flush=True)
 
     try:
-        with pcm_path.open("wb") as output:
+        with pcm_path.open("w+b") as output:
             media_type = decode_file(source, output, print_progress)
     except MemoryError:
         print("failure", FailureCause.DECODE_LIMIT_EXCEEDED, flush=True)
