@@ -27,6 +27,8 @@ def create_app(
     settings: Settings, transcriber: Transcriber, synthesizer: Synthesizer, mailer: Mailer
 ) -> FastAPI:
     engine = create_database_engine(settings)
+    # Uploads and exports can hold every connection of a pool, and captions must not wait for them.
+    socket_engine = create_database_engine(settings)
     redis = Redis.from_url(
         settings.redis_url,
         socket_timeout=REDIS_TIMEOUT_SECONDS,
@@ -38,6 +40,7 @@ def create_app(
         yield
         redis.close()
         engine.dispose()
+        socket_engine.dispose()
 
     # `sayline openapi` writes the document. FastAPI's documentation pages load scripts from a CDN.
     app = FastAPI(lifespan=manage_lifespan, openapi_url=None)
@@ -50,6 +53,7 @@ def create_app(
     app.state.job_queue = JobQueue(settings)
     app.state.live_scheduler = LiveScheduler(settings.max_live_sessions)
     app.state.session_factory = create_session_factory(engine)
+    app.state.socket_session_factory = create_session_factory(socket_engine)
     app.state.database_session_semaphore = anyio.Semaphore(settings.database_pool_size)
 
     app.include_router(create_router())

@@ -55,14 +55,16 @@ class LiveConnection:
         self, transcriber: Transcriber, scheduler: LiveScheduler, authenticate: Callable[[], object]
     ) -> CloseCode | None:
         """Return the close code, or None if the client has disconnected."""
-        recognizer, ready = await run_in_threadpool(self._take_over_session, transcriber)
+        recognizer, ready = await scheduler.run_live(partial(self._take_over_session, transcriber))
         await self._socket.send_message(ready)
         async with anyio.create_task_group() as tasks:
             tasks.start_soon(self._read_audio)
             tasks.start_soon(self._report_progress)
             tasks.start_soon(self._monitor_access, authenticate)
             while frames := await self._queue.take_batch():
-                messages = await scheduler.run_live(partial(self._recognize, recognizer, frames))
+                messages = await scheduler.run_live(
+                    partial(self._recognize_frames, recognizer, frames)
+                )
                 await self._send_messages(messages)
             messages = await scheduler.run_live(partial(self._end_recognition, recognizer))
             await self._send_messages([*messages, self._get_progress()])
@@ -124,23 +126,23 @@ class LiveConnection:
             transcript = get_owned_transcript(session, store.user_id, store.transcript_id)
             check_connection(transcript, self._id)
 
-    def _recognize(
+    def _recognize_frames(
         self, recognizer: SessionRecognizer, frames: list[AudioFrame]
     ) -> list[ServerMessage]:
         for frame in frames:
             recognizer.consume_frame(frame, include_partial=not self._queue.is_behind)
         uncommitted = recognizer.uncommitted
         is_due = uncommitted.finals or uncommitted.sample_count >= MAX_UNCOMMITTED_SAMPLES
-        finals = self._commit(recognizer) if is_due else []
+        finals = self._commit_audio(recognizer) if is_due else []
         return finals + take_preview_messages(recognizer)
 
     def _end_recognition(self, recognizer: SessionRecognizer) -> list[ServerMessage]:
         # After any other ending the client may hold the rest of the open sentence.
         if self._close_code in (CloseCode.STOPPED, CloseCode.SESSION_TOO_LONG):
             recognizer.flush()
-        return self._commit(recognizer) + take_preview_messages(recognizer)
+        return self._commit_audio(recognizer) + take_preview_messages(recognizer)
 
-    def _commit(self, recognizer: SessionRecognizer) -> list[ServerMessage]:
+    def _commit_audio(self, recognizer: SessionRecognizer) -> list[ServerMessage]:
         recognized = recognizer.take_uncommitted()
         result = commit_recognized_audio(self._store, recognized, self._id)
         recognizer.coverage = result.coverage

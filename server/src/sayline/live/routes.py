@@ -5,22 +5,24 @@ from typing import Annotated
 import anyio
 import structlog
 from fastapi import APIRouter, Path, Query, Request, WebSocket
-from fastapi.concurrency import run_in_threadpool
 
 from sayline.accounts.authentication import authenticate_token
 from sayline.database import SessionFactory
-from sayline.dependencies import SessionFactoryDep, SettingsDep, TranscriberDep
+from sayline.dependencies import SettingsDep, TranscriberDep
 from sayline.errors import UnauthorizedError
+from sayline.jobs.dependencies import JobQueueDep
 from sayline.live.backfill import backfill_audio
 from sayline.live.connection import LiveConnection
-from sayline.live.dependencies import LiveSchedulerDep, SessionStoreDep, StoreFactoryDep
+from sayline.live.dependencies import LiveSchedulerDep, SessionStoreDep, SocketSessionFactoryDep
 from sayline.live.errors import CloseCode, get_close_code
 from sayline.live.finish import finish_session
 from sayline.live.frames import MAX_PCM_BYTES, create_frame
 from sayline.live.live_socket import LiveSocket
 from sayline.live.messages import StartMessage
 from sayline.live.schemas import BackfillResult, FinishRequest, TypedLine
+from sayline.live.store import SessionStore
 from sayline.live.typed_lines import store_typed_line
+from sayline.media.dependencies import MediaStorageDep
 from sayline.media.request_body import BINARY_BODY_OPENAPI, read_body
 from sayline.settings import Settings
 from sayline.transcripts import schemas
@@ -35,8 +37,9 @@ logger = structlog.get_logger()
 async def stream_captions(
     websocket: WebSocket,
     settings: SettingsDep,
-    session_factory: SessionFactoryDep,
-    create_store: StoreFactoryDep,
+    session_factory: SocketSessionFactoryDep,
+    storage: MediaStorageDep,
+    job_queue: JobQueueDep,
     transcriber: TranscriberDep,
     scheduler: LiveSchedulerDep,
 ) -> None:
@@ -46,7 +49,8 @@ async def stream_captions(
     try:
         start = await receive_start_message(socket)
         authenticate = partial(authenticate_user, session_factory, settings, start.token)
-        store = create_store(await run_in_threadpool(authenticate), start.transcript_id)
+        user_id = await scheduler.run_live(authenticate)
+        store = SessionStore(session_factory, storage, job_queue, user_id, start.transcript_id)
         with scheduler.admit_connection(start.transcript_id) as queue:
             connection = LiveConnection(socket, store, queue)
             close_code = await connection.run(transcriber, scheduler, authenticate)
