@@ -1,8 +1,13 @@
-import pytest
-from sqlalchemy import func, select
+from concurrent.futures import ThreadPoolExecutor
 
+import pytest
+from sqlalchemy import func, select, text
+
+from dev.processes import wait_until
 from sayline.accounts.password_reset import create_reset_code
 from sayline.models import metadata
+from sayline.transcripts.queries import get_owned_transcript
+from sayline.transcripts.segments import add_segments
 from tests.support.accounts import get_account_status, log_in
 from tests.support.transcripts import build_segments
 from tests.support.uploads import upload_file
@@ -61,3 +66,22 @@ def test_deletion_keeps_other_users_data(client, create_account, settings):
 
     assert client.get(upload.path).status_code == 200
     assert len(list(settings.media_directory.rglob("original"))) == 1
+
+
+def is_blocking_another_transaction(session):
+    statement = "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    return session.scalar(text(statement)) > 0
+
+
+def test_deletion_waits_for_a_job_that_is_storing_its_result(
+    client, account, insert_transcript, session_factory
+):
+    transcript_id = insert_transcript()
+    with ThreadPoolExecutor() as executor, session_factory.begin() as session:
+        transcript = get_owned_transcript(session, account.id, transcript_id, for_update=True)
+        deletion = executor.submit(client.delete, "/account")
+        wait_until(lambda: is_blocking_another_transaction(session))
+        transcript.duration_ms = 1500
+        add_segments(session, transcript_id, build_segments("Hello"))
+
+    assert deletion.result().status_code == 204

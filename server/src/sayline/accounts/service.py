@@ -9,12 +9,14 @@ from sqlalchemy.orm import Session
 from sayline.accounts.authentication import Login, create_login_session
 from sayline.accounts.models import User
 from sayline.accounts.passwords import hash_password, verify_password
+from sayline.accounts.quota import lock_user
 from sayline.database import SessionFactory
 from sayline.errors import ConflictError, UnauthorizedError
 from sayline.media.models import PendingMediaDeletion
 from sayline.media.purge import purge_account_media
 from sayline.media.storage import MediaStorage
 from sayline.settings import Settings
+from sayline.transcripts.models import Transcript
 
 
 class EmailTakenError(ConflictError):
@@ -69,7 +71,11 @@ def lock_user_by_email(session: Session, email: str) -> User | None:
 
 def delete_user(session: Session, storage: MediaStorage, user_id: uuid.UUID) -> None:
     """Delete all rows by cascade, then the files. A periodic task retries files that remain."""
-    if session.scalar(delete(User).where(User.id == user_id).returning(User.id)):
-        session.add(PendingMediaDeletion(user_id=user_id))
+    lock_user(session, user_id)
+    # A job that holds a transcript's lock needs a foreign key lock on the user, which deleting the
+    # user blocks and `lock_user` does not. Waiting for the job in the cascade would deadlock.
+    session.execute(delete(Transcript).where(Transcript.user_id == user_id))
+    session.execute(delete(User).where(User.id == user_id))
+    session.add(PendingMediaDeletion(user_id=user_id))
     session.commit()
     purge_account_media(session, storage, user_id)
