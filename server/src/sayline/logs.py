@@ -1,4 +1,7 @@
-"""Structured logs that hold no caption text, search text, audio, token or password."""
+"""Structured logs. In production they hold no caption text, search text, audio, token or password.
+
+Development logs add exception messages, which can quote those.
+"""
 
 import logging
 import sys
@@ -16,23 +19,17 @@ from sayline.settings import Settings
 
 def configure_logging(settings: Settings) -> None:
     """Send all logs, including those of libraries, to stderr: JSON lines in production."""
-    renderer: Processor = (
-        structlog.processors.JSONRenderer()
-        if settings.is_production
-        else structlog.dev.ConsoleRenderer(colors=False)
-    )
     handler = logging.StreamHandler(sys.stderr)
     handler.setLevel(settings.log_level)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
-            foreign_pre_chain=[remove_exception_arguments],
+            foreign_pre_chain=[remove_exception_arguments] if settings.is_production else [],
             processors=[
                 structlog.stdlib.add_log_level,
                 structlog.stdlib.add_logger_name,
                 structlog.processors.TimeStamper(fmt="iso"),
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
-                structlog.processors.ExceptionRenderer(format_exception),
-                renderer,
+                *create_renderers(settings),
             ],
         )
     )
@@ -51,6 +48,20 @@ def configure_logging(settings: Settings) -> None:
     uvicorn_logger.propagate = True
     # Uvicorn's access log has query strings, which hold search text.
     logging.getLogger("uvicorn.access").disabled = True
+
+
+def create_renderers(settings: Settings) -> list[Processor]:
+    if settings.is_production:
+        return [
+            structlog.processors.ExceptionRenderer(format_exception),
+            structlog.processors.JSONRenderer(),
+        ]
+    # The default traceback prints local variables, which hold passwords and tokens.
+    return [
+        structlog.dev.ConsoleRenderer(
+            colors=False, exception_formatter=structlog.dev.plain_traceback
+        )
+    ]
 
 
 def remove_exception_arguments(_logger: Any, _method_name: str, event: EventDict) -> EventDict:

@@ -29,7 +29,8 @@ class Settings(BaseSettings):
     )
 
     environment: Literal["development", "production"] = "development"
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    # Libraries log tokens and captions at DEBUG.
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
     secret_key: SecretStr = SecretStr(DEVELOPMENT_SECRET_KEY)
 
     database_url: str = Field("postgresql://localhost:5432/sayline", repr=False)

@@ -1,7 +1,7 @@
 import io
 import json
 import logging
-from contextlib import redirect_stderr
+from contextlib import contextmanager, redirect_stderr
 
 import httpx
 import pytest
@@ -19,17 +19,25 @@ from tests.support.transcripts import build_save, build_segments
 PRIVATE_TEXT = "confidential"
 
 
-@pytest.fixture
-def read_events(settings):
-    """Returns the production log so far, as one dictionary per line."""
+@contextmanager
+def capture_log(settings, environment):
     root_logger = logging.getLogger()
     handlers, level = root_logger.handlers[:], root_logger.level
     with redirect_stderr(io.StringIO()) as stream:
-        configure_logging(settings.model_copy(update={"environment": "production"}))
-    yield lambda: [json.loads(line) for line in stream.getvalue().splitlines()]
-    root_logger.handlers = handlers
-    root_logger.setLevel(level)
-    structlog.reset_defaults()
+        configure_logging(settings.model_copy(update={"environment": environment}))
+    try:
+        yield stream
+    finally:
+        root_logger.handlers = handlers
+        root_logger.setLevel(level)
+        structlog.reset_defaults()
+
+
+@pytest.fixture
+def read_events(settings):
+    """Returns the production log so far, as one dictionary per line."""
+    with capture_log(settings, "production") as stream:
+        yield lambda: [json.loads(line) for line in stream.getvalue().splitlines()]
 
 
 def test_request_is_logged_with_the_id_in_its_response(client, read_events):
@@ -59,6 +67,13 @@ def test_library_error_is_logged_without_exception_messages(read_events):
     [event] = read_events()
     assert "ValueError" in event["exception"]
     assert PRIVATE_TEXT not in str(event)
+
+
+def test_development_log_has_exception_messages(settings):
+    with capture_log(settings, "development") as stream:
+        structlog.get_logger().error("job_failed", exc_info=ValueError("index 7 is out of range"))
+
+    assert "ValueError: index 7 is out of range" in stream.getvalue()
 
 
 def test_api_process_logs_no_private_data(settings, account, insert_transcript, capfd):

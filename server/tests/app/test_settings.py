@@ -24,6 +24,7 @@ def test_complete_production_settings_are_accepted():
         ({"secret_key": "short"}, "SECRET_KEY must have at least 32"),
         ({"smtp_host": None}, "SMTP_HOST is required"),
         ({"smtp_sender": None}, "SMTP_SENDER is required"),
+        ({"log_level": "DEBUG"}, "log_level"),
         ({"rate_limit_login_per_email": "often"}, "rate_limit_login_per_email"),
     ],
 )
