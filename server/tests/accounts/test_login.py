@@ -9,37 +9,37 @@ from sayline.database import get_current_time
 from tests.support.accounts import PASSWORD, get_account_status, log_in
 
 
-def register(client, email="ada@example.com", password=PASSWORD):
+def register_user(client, email="ada@example.com", password=PASSWORD):
     return client.post("/auth/register", json={"email": email, "password": password})
 
 
 def test_registration_signs_in_with_the_default_quota(anonymous_client):
-    result = register(anonymous_client).json()
+    result = register_user(anonymous_client).json()
 
     assert get_account_status(anonymous_client, result["token"]) == 200
     assert result["user"]["storageQuotaBytes"] == 5_000_000_000
 
 
 def test_email_is_unique_ignoring_case(anonymous_client, account):
-    assert register(anonymous_client, account.email.upper()).json()["code"] == "email_taken"
+    assert register_user(anonymous_client, account.email.upper()).json()["code"] == "email_taken"
 
 
 def test_concurrent_registrations_create_one_account(anonymous_client):
     with ThreadPoolExecutor(3) as executor:
-        responses = list(executor.map(register, [anonymous_client] * 3))
+        responses = list(executor.map(register_user, [anonymous_client] * 3))
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
 
 def test_password_is_stored_as_a_bcrypt_hash(anonymous_client, session_factory):
-    register(anonymous_client)
+    register_user(anonymous_client)
 
     with session_factory() as session:
         assert session.scalar(select(User.password_hash)).startswith("$bcrypt-sha256$")
 
 
 def test_every_character_of_a_long_password_counts(anonymous_client):
-    register(anonymous_client, password="é" * 255 + "a")
+    register_user(anonymous_client, password="é" * 255 + "a")
 
     assert log_in(anonymous_client, "ada@example.com", "é" * 255 + "a").status_code == 200
     assert log_in(anonymous_client, "ada@example.com", "é" * 255 + "b").status_code == 401
@@ -47,7 +47,7 @@ def test_every_character_of_a_long_password_counts(anonymous_client):
 
 @pytest.mark.parametrize("password", ["secret7", "secret" * 43, "secret\x00secret"])
 def test_invalid_password_is_refused_without_being_echoed(anonymous_client, password):
-    response = register(anonymous_client, password=password)
+    response = register_user(anonymous_client, password=password)
 
     assert [field["path"] for field in response.json()["fields"]] == ["body.password"]
     assert "secret" not in response.text

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 
 from sayline.live.errors import ConnectionReplacedError
 from sayline.live.finish import extend_session, queue_playback_copy
-from sayline.live.ranges import merge_ranges, overlaps_any, subtract_ranges
 from sayline.live.recognizer import RecognizedAudio, SessionRecognizer
 from sayline.live.saved_audio import save_audio
 from sayline.live.store import SessionStore
@@ -18,7 +17,9 @@ from sayline.preferences.service import load_preferences
 from sayline.speech.audio import SAMPLES_PER_MS
 from sayline.speech.diarization.centroids import SpeakerCentroids
 from sayline.speech.transcriber import StreamSegment, Transcriber
+from sayline.transcripts.coverage import get_coverage
 from sayline.transcripts.models import Segment, SegmentOrigin, Transcript, TranscriptStatus
+from sayline.transcripts.ranges import merge_ranges, overlaps_any, subtract_ranges
 
 FIRST_SPEAKER_KEY = "A"
 
@@ -28,10 +29,6 @@ class CommitResult:
     segments: list[Segment]
     coverage: list[range]
     is_saving_audio: bool
-
-
-def get_coverage(transcript: Transcript) -> list[range]:
-    return [range(span.lower or 0, span.upper or 0) for span in transcript.covered_ranges]
 
 
 def create_recognizer(

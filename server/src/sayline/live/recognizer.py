@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 
 from sayline.live.frames import AudioFrame
-from sayline.live.ranges import subtract_ranges
 from sayline.speech.audio import decode_pcm
 from sayline.speech.transcriber import (
     StreamSegment,
@@ -13,6 +12,7 @@ from sayline.speech.transcriber import (
     Transcriber,
     TranscriptionStream,
 )
+from sayline.transcripts.ranges import subtract_ranges
 
 
 @dataclass

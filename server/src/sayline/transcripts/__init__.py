@@ -1,1 +1,1 @@
-"""Transcripts with their segments and speakers: storage, search, editing and export."""
+"""Transcripts with their segments and speakers: storage, search and editing."""

@@ -7,10 +7,10 @@ from sqlalchemy.orm import Session
 
 from sayline.accounts.quota import reserve_storage
 from sayline.database import get_current_time
-from sayline.errors import InvalidRequestError, NotFoundError, StorageFullError
+from sayline.errors import InvalidRequestError, NotFoundError
 from sayline.jobs.failures import FailureCause
 from sayline.jobs.service import add_job, lock_idle_transcripts, mark_failed
-from sayline.media.storage import MediaStorage, delete_directory, is_disk_full, write_at_offsets
+from sayline.media.storage import MediaStorage, delete_directory, write_at_offsets
 from sayline.transcripts.models import Transcript, TranscriptStatus
 from sayline.transcripts.queries import get_owned_transcript
 from sayline.transcripts.schemas import FileDeclaration
@@ -35,14 +35,13 @@ class UploadChunk:
     data: bytes = field(repr=False)
 
 
-def reserve_upload(session: Session, transcript: Transcript, file: FileDeclaration) -> Upload:
+def reserve_upload(session: Session, transcript: Transcript, file: FileDeclaration) -> None:
     """Check `file` and charge its size to the quota. The caller commits."""
     if not file.name.lower().endswith(tuple(f".{extension}" for extension in ALLOWED_EXTENSIONS)):
         raise UnsupportedFileTypeError(f"The file type must be {', '.join(ALLOWED_EXTENSIONS)}.")
     if file.size_bytes > MAX_FILE_BYTES:
         raise FileTooLargeError(f"sizeBytes is {file.size_bytes}; the limit is {MAX_FILE_BYTES}.")
     reserve_storage(session, transcript, file.size_bytes)
-    transcript.status = TranscriptStatus.UPLOADING
     if file.size_bytes == 0:
         mark_failed(transcript, FailureCause.EMPTY_FILE)
         transcript.remaining_retry_count = 0
@@ -52,8 +51,6 @@ def reserve_upload(session: Session, transcript: Transcript, file: FileDeclarati
         expected_speaker_count=file.expected_speaker_count,
     )
     session.add(upload)
-    session.flush()
-    return upload
 
 
 def append_chunk(
@@ -74,13 +71,8 @@ def append_chunk(
             f"The chunk starts at byte {chunk.byte_offset}, not {upload.bytes_sent}.",
             bytes_sent=upload.bytes_sent,
         )
-    try:
-        path = storage.get_original_path(user_id, transcript.id)
-        write_at_offsets(path, [(chunk.byte_offset, chunk.data)])
-    except OSError as error:
-        if is_disk_full(error):
-            raise StorageFullError("The media disk is full. Resume the upload later.") from error
-        raise
+    path = storage.get_original_path(user_id, transcript.id)
+    write_at_offsets(path, [(chunk.byte_offset, chunk.data)])
     upload.bytes_sent += len(chunk.data)
     transcript.last_activity_at = get_current_time()
     if upload.bytes_sent == upload.bytes_total:
