@@ -77,10 +77,28 @@ test("Stop while offline keeps the title and finishes once online", async ({
   await live.getButton("Stop").click();
   await page.getByRole("textbox", { name: "Title" }).fill("Pharmacy");
   await live.getButton("Save").click();
-  await expect(page.getByText("Saved on this device")).toBeVisible();
+  await expect(page.getByText(/^Saved on this device/)).toBeVisible();
 
   await context.setOffline(false);
   expect(await live.waitForSavedTranscript()).toMatchObject({ title: "Pharmacy" });
+});
+
+test("Home lists a session stopped offline until the server has it", async ({
+  page,
+  context,
+  live,
+}) => {
+  const banner = page.getByText("1 transcript saved on this device");
+  await live.open();
+  await live.start();
+  await context.setOffline(true);
+  await live.getButton("Stop").click();
+  await live.getButton("Save").click();
+  await live.getButton("Back").click();
+  await expect(banner).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(banner).toBeHidden();
 });
 
 test("a phone call warns with a vibration, and captions resume after it", async ({ live }) => {
