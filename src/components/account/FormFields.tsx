@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH } from "@sayline/core/account";
+import { NEW_PASSWORD_HINT } from "@sayline/core/account";
 import { type ReactElement, useState } from "react";
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
 
@@ -47,7 +47,7 @@ export function PasswordField<Values extends FieldValues>({
   return (
     <FormField
       label="Password"
-      hint={isNew ? `At least ${MIN_PASSWORD_LENGTH} characters.` : undefined}
+      hint={isNew ? NEW_PASSWORD_HINT : undefined}
       secureTextEntry={!isRevealed}
       autoComplete={isNew ? "new-password" : "current-password"}
       enterKeyHint="go"

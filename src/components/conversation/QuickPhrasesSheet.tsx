@@ -1,6 +1,7 @@
 import { countCharacters, MAX_REPLY_LENGTH } from "@sayline/core/conversation";
 import { spacing } from "@sayline/core/design";
 import { usePreferences } from "@sayline/core/preferences";
+import { cleanText } from "@sayline/core/transcripts";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -47,7 +48,7 @@ export function QuickPhrasesSheet({ isVisible, onClose }: Props): ReactElement {
   }
 
   function savePhrase(): void {
-    const newPhrase = text.trim();
+    const newPhrase = cleanText(text);
     if (!newPhrase) return;
     const validationError = validatePhrase(newPhrase, omitPhrase(editedPhrase));
     if (validationError) return setError(validationError);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { LIBRARY_TEXTS, type TranscriptList } from "@sayline/core/library";
+import { describeNoMatch, LIBRARY_TEXTS, type TranscriptList } from "@sayline/core/library";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -19,12 +19,12 @@ export function EmptyLibrary({ list }: { list: TranscriptList }): ReactElement {
   }
   if (list.isOffline) {
     const message = list.query
-      ? `No title on this device contains “${list.query}”.`
+      ? describeNoMatch(list)
       : "Transcripts that you open stay readable without a connection.";
     return <StateView icon="plug" title="Nothing on this device" message={message} />;
   }
   if (list.query) {
-    const message = `No title or caption contains “${list.query}”. Try fewer words.`;
+    const message = describeNoMatch(list);
     return <StateView icon="search" title={LIBRARY_TEXTS.noMatchTitle} message={message} />;
   }
   return (

@@ -1,5 +1,5 @@
 import { fontSizes, MIN_TOUCH_TARGET, radii, spacing } from "@sayline/core/design";
-import { type LibrarySort, MAX_SEARCH_LENGTH } from "@sayline/core/library";
+import { LIBRARY_TEXTS, type LibrarySort, MAX_SEARCH_LENGTH } from "@sayline/core/library";
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
@@ -29,8 +29,8 @@ export function LibraryToolbar({ query, sort, onChangeQuery, onChangeSort }: Pro
         <Icon name="search" color={palette.secondaryText} size={15} />
         <TextInput
           role="searchbox"
-          aria-label="Search titles and words"
-          placeholder="Search titles and words"
+          aria-label={LIBRARY_TEXTS.searchLabel}
+          placeholder={LIBRARY_TEXTS.searchLabel}
           placeholderTextColor={palette.secondaryText}
           value={query}
           onChangeText={onChangeQuery}

@@ -1,5 +1,5 @@
 import { radii, spacing } from "@sayline/core/design";
-import { type EditorSegment, useTextParts } from "@sayline/core/editor";
+import { EDITOR_MESSAGES, type EditorSegment, useTextParts } from "@sayline/core/editor";
 import { formatTime } from "@sayline/core/format";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, Text, TextInput } from "react-native";
@@ -10,8 +10,6 @@ import { usePalette } from "@/hooks/usePalette";
 import { useEditorContext } from "./EditorContext";
 import { useTranscriptTextStyle } from "./useTranscriptTextStyle";
 
-const EMPTY_TEXT = "Empty. This line is removed when you save.";
-
 export function SegmentText({ segment }: { segment: EditorSegment }): ReactElement {
   const palette = usePalette();
   const textStyle = useTranscriptTextStyle();
@@ -21,7 +19,9 @@ export function SegmentText({ segment }: { segment: EditorSegment }): ReactEleme
     match: { color: palette.onHighlight, backgroundColor: palette.highlight },
     activeMatch: { color: palette.surface, backgroundColor: palette.text },
   };
-  if (segment.text.trim() === "") return <AppText variant="detail">{EMPTY_TEXT}</AppText>;
+  if (segment.text.trim() === "") {
+    return <AppText variant="detail">{EDITOR_MESSAGES.emptySegment}</AppText>;
+  }
   return (
     <AppText style={textStyle}>
       {parts.map(({ text, kind }, index) => (
@@ -44,7 +44,7 @@ export function SegmentField({ segment, borderColor }: FieldProps): ReactElement
     <TextInput
       aria-label={`Text at ${formatTime(segment.startMs)}`}
       value={segment.text}
-      placeholder={EMPTY_TEXT}
+      placeholder={EDITOR_MESSAGES.emptySegment}
       placeholderTextColor={palette.secondaryText}
       autoFocus
       multiline

@@ -1,5 +1,5 @@
 import { MIN_TOUCH_TARGET, spacing } from "@sayline/core/design";
-import type { VocabularyOffer } from "@sayline/core/editor";
+import { describeVocabularyOffer, type VocabularyOffer } from "@sayline/core/editor";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +13,7 @@ import { usePalette } from "@/hooks/usePalette";
 export function VocabularyOfferBar({ offer }: { offer: VocabularyOffer }): ReactElement {
   const { soft, accent } = usePalette().live;
   const showToast = useToast();
-  const question = `Add “${offer.word}” to your vocabulary, so that new captions prefer it?`;
+  const question = describeVocabularyOffer(offer.word);
   useAnnouncement(question);
   return (
     <View style={[styles.bar, { backgroundColor: soft }]}>

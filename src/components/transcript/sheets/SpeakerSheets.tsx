@@ -1,5 +1,6 @@
 import { getSpeakerColor, spacing } from "@sayline/core/design";
 import {
+  EDITOR_MESSAGES,
   speakerLabelSchema,
   TYPED_SPEAKER_KEY,
   useSegment,
@@ -53,7 +54,7 @@ export function SpeakerSheet({ speakerKey, onClose }: Props & { speakerKey: stri
     <Sheet isVisible title={speaker.label} hasRows onClose={onClose}>
       <NameForm
         label="Name"
-        hint="The name changes everywhere in this transcript."
+        hint={EDITOR_MESSAGES.speakerRenameHint}
         initialName={speaker.label}
         schema={speakerLabelSchema}
         onRename={(name) => {
