@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
 import { CAPTION_FONT_SOURCES } from "@/data/captionFonts";
 import { useQueryFocus } from "@/hooks/useQueryFocus";
 import { RootNavigator } from "@/navigation/RootNavigator";
@@ -24,7 +25,9 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
           <KeyboardProvider>
             <StatusBar style="auto" />
             <AuthProvider platform={services.platform}>
-              <RootNavigator />
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
             </AuthProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
