@@ -1,11 +1,10 @@
-import uuid
-
 from sqlalchemy import select
 
 from sayline.speech.audio import SAMPLE_RATE
 from sayline.transcripts.models import Transcript
 from tests.support.fake_transcriber import SECOND_VOICE_WORD, make_sentence, make_words
 from tests.support.live import LiveSession, count_samples, get_ranges, get_texts
+from tests.support.transcripts import build_save
 
 
 def test_finish_makes_the_transcript_ready_with_its_title(live):
@@ -19,6 +18,13 @@ def test_finish_makes_the_transcript_ready_with_its_title(live):
 
 def test_repeating_finish_keeps_the_revision(live):
     assert live.finish()["revision"] == live.finish()["revision"]
+
+
+def test_repeating_finish_keeps_a_title_from_the_editor(client, live):
+    transcript = live.finish("Meeting")
+    client.put(live.path, json=build_save(transcript, title="Budget")).raise_for_status()
+
+    assert live.finish("Meeting")["title"] == "Budget"
 
 
 def test_audio_that_never_arrived_becomes_a_gap(live):
@@ -77,7 +83,7 @@ def test_late_backfill_inside_a_merged_segment_follows_that_segment(client, live
     live.stream_audio(make_words(1))
     transcript = live.finish(endSample=20 * SAMPLE_RATE)
     transcript["segments"][0]["endMs"] = 10_000
-    client.put(live.path, json=transcript | {"saveId": str(uuid.uuid4())}).raise_for_status()
+    client.put(live.path, json=build_save(transcript)).raise_for_status()
 
     [_, late] = live.backfill(make_sentence(2), offset=SAMPLE_RATE)["segments"]
 

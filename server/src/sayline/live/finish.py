@@ -22,9 +22,11 @@ def finish_session(store: SessionStore, request: FinishRequest) -> schemas.Trans
     with store.lock_transcript() as (session, transcript):
         if transcript.status is TranscriptStatus.RECORDING:
             mark_finished(session, transcript)
-        elif transcript.title != request.title:
+            transcript.title = request.title
+        # A title from the editor is newer than the one that the user entered at Stop.
+        elif transcript.last_save_id is None and transcript.title != request.title:
+            transcript.title = request.title
             transcript.revision += 1
-        transcript.title = request.title
         extend_session(transcript, request.end_sample or 0)
         session.flush()
         result = load_transcript(session, transcript)
