@@ -8,6 +8,7 @@ from sayline.media import decoder, decoder_process
 from sayline.speech.audio import SAMPLE_RATE, decode_pcm
 from tests.support.media_files import (
     FORMATS,
+    drop_packets,
     encode_channels,
     encode_media,
     encode_tracks,
@@ -124,6 +125,16 @@ def test_audio_that_starts_after_the_video_is_padded(decode, extension):
     _, samples = decode(encode_media(extension, audio_start_seconds=3))
 
     assert np.flatnonzero(np.abs(samples) > 0.1)[0] == approximate_seconds(3)
+
+
+def test_a_dropout_in_mid_file_becomes_silence_at_its_time(decode):
+    data = drop_packets(encode_media("webm", seconds=5), start_seconds=1.5, end_seconds=3.5)
+
+    _, samples = decode(data)
+
+    silent_indexes = np.flatnonzero(np.convolve(np.abs(samples), np.ones(100), "same") == 0)
+    assert silent_indexes[-1] == approximate_seconds(3.5)
+    assert len(samples) == approximate_seconds(5)
 
 
 def test_tags_that_are_not_utf8_are_ignored(decode):

@@ -85,6 +85,18 @@ def encode_tracks(*tracks):
     return file.getvalue()
 
 
+def drop_packets(data, start_seconds, end_seconds):
+    """Return the audio of a WebM file without the packets between two times."""
+    file = io.BytesIO()
+    with av.open(io.BytesIO(data)) as source, av.open(file, "w", format="webm") as output:
+        stream = output.add_stream_from_template(source.streams.audio[0])
+        for packet in source.demux(audio=0):
+            if packet.size and not start_seconds <= packet.pts * packet.time_base < end_seconds:
+                packet.stream = stream
+                output.mux(packet)
+    return file.getvalue()
+
+
 def decode_samples(data, seek_seconds=0):
     """Return the first channel of a media file from `seek_seconds` on."""
     with av.open(io.BytesIO(data)) as container:
