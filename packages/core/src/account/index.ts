@@ -5,7 +5,6 @@ export { AuthProvider, useAuth, useAuthState } from "./AuthProvider";
 export {
   type CredentialsForm,
   DELETE_CONFIRMATION,
-  MIN_PASSWORD_LENGTH,
   NEW_PASSWORD_HINT,
   newPasswordFormSchema,
   registerFormSchema,

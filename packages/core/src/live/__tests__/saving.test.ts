@@ -138,7 +138,7 @@ describe("the journal", () => {
     await expectCleanDevice(live);
   });
 
-  it("keeps a typed line that a proxy refused in the server's place", async () => {
+  it("keeps a typed line after a proxy's error page", async () => {
     const live = await startSession();
     const proxyError = new ApiError(404, "unexpected_response", "HTTP 404 with no error body.");
     jest.spyOn(live.server, "applyEdit").mockRejectedValueOnce(proxyError);

@@ -123,7 +123,7 @@ export class LiveController {
     } catch (error) {
       if (this.session === session) this.failStart(error);
     }
-    if (this.session !== session) return this.reconciler.forget(session.sync);
+    if (this.session !== session) return this.reconciler.removeSession(session.sync);
     this.feed.update({ phase: "running" });
     session.run();
   }

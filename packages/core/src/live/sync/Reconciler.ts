@@ -48,7 +48,7 @@ export class Reconciler {
   }
 
   /** Removes all trace of a session that never reached the server. */
-  async forget(sync: TranscriptSync): Promise<void> {
+  async removeSession(sync: TranscriptSync): Promise<void> {
     // A failed removal leaves a journal entry, which the next launch completes.
     await sync.removeFromDevice().catch(() => undefined);
     const claim = this.claims.get(sync.transcriptId);
