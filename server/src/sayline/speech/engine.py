@@ -80,7 +80,7 @@ class SpeechEngine:
                 self._speaker_encoder,
                 executor,
                 on_progress or (lambda fraction: None),
-            ).run(speaker_count, vocabulary)
+            ).transcribe_speech(speaker_count, vocabulary)
         finally:
             executor.shutdown(cancel_futures=True)
 

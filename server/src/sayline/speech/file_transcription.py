@@ -44,7 +44,9 @@ class FileTranscription:
     executor: Executor
     on_progress: Callable[[float], None]
 
-    def run(self, speaker_count: int | None, vocabulary: Sequence[str]) -> list[FileSegment]:
+    def transcribe_speech(
+        self, speaker_count: int | None, vocabulary: Sequence[str]
+    ) -> list[FileSegment]:
         sample_count = self.path.stat().st_size // PCM_SAMPLE_BYTES
         clips = [clip for clip in self._detect_clips(sample_count) if is_possible_speech(clip)]
         turns = self._find_turns(clips, speaker_count, sample_count)
@@ -65,7 +67,7 @@ class FileTranscription:
         with self.path.open("rb") as file:
             file.seek(start_sample * PCM_SAMPLE_BYTES)
             pcm = file.read((end_sample - start_sample) * PCM_SAMPLE_BYTES)
-        return decode_pcm(pcm[: len(pcm) - len(pcm) % PCM_SAMPLE_BYTES])
+        return decode_pcm(pcm)
 
     def _detect_clips(self, sample_count: int) -> Iterator[Clip]:
         for start in range(0, sample_count, READ_SAMPLES):
@@ -130,6 +132,6 @@ def _split_at_turns(clip: Clip, turns: Sequence[SpeakerTurn]) -> Iterator[tuple[
     for previous, current in pairwise(turns[start:end]):
         change = (previous.end_sample + current.start_sample) // 2
         if previous.speaker_key != current.speaker_key and clip.can_split(change):
-            head, clip = clip.split(change)
+            head, clip = clip.split_at(change)
             yield head, previous.speaker_key
     yield clip, turns[end - 1].speaker_key

@@ -55,7 +55,7 @@ class PartialDecoder:
     def text(self) -> str:
         return "".join(word.text for word in self._shown_words).strip()
 
-    def update(self, clip: Clip, speech_end_sample: int) -> None:
+    def update_text(self, clip: Clip, speech_end_sample: int) -> None:
         """Decode the open `clip` if enough new speech has arrived."""
         if self._decoded_sample >= speech_end_sample + PAUSE_SAMPLES:
             return
@@ -65,7 +65,7 @@ class PartialDecoder:
         if not is_pause and clip.end_sample < previous_sample + interval:
             return
         self._decoded_sample = clip.end_sample
-        window = clip.crop(self._window_start, clip.end_sample)
+        window = clip.crop_range(self._window_start, clip.end_sample)
         if window.sample_count > MAX_WINDOW_SAMPLES and not is_pause:
             window = self._freeze_head(window)
         self._decode_window(window, is_pause)
@@ -86,9 +86,11 @@ class PartialDecoder:
         cut_sample = window.find_pause(
             window.start_sample + MIN_FREEZE_SAMPLES, window.end_sample - CUT_MARGIN_SAMPLES
         )
-        samples = prepare_samples(window.crop(window.start_sample, cut_sample), self._read_samples)
+        samples = prepare_samples(
+            window.crop_range(window.start_sample, cut_sample), self._read_samples
+        )
         self._freeze_words(self._recognizer.revise_draft(samples, self._draft, 0), cut_sample)
-        return window.crop(cut_sample, window.end_sample)
+        return window.crop_range(cut_sample, window.end_sample)
 
     def _freeze_words(self, words: list[DraftWord], end_sample: int) -> None:
         self._frozen_words += words

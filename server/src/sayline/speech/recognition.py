@@ -58,7 +58,7 @@ def recognize_speech(
     recognition = recognizer.recognize_clip(prepare_samples(clip, read_samples), vocabulary)
     if _should_retry(clip, recognition):
         margin = clip.sample_count // 3
-        parts = clip.split(clip.find_pause(clip.start_sample + margin, clip.end_sample - margin))
+        parts = clip.split_at(clip.find_pause(clip.start_sample + margin, clip.end_sample - margin))
         texts = (recognize_speech(recognizer, part, read_samples, vocabulary) for part in parts)
         return " ".join(filter(None, texts))
     return recognition.text if _is_speech(clip, recognition) else ""

@@ -36,7 +36,7 @@ class Clip:
     def sample_count(self) -> int:
         return self.end_sample - self.start_sample
 
-    def crop(self, start_sample: int, end_sample: int) -> "Clip":
+    def crop_range(self, start_sample: int, end_sample: int) -> "Clip":
         """Return the part between two offsets, each rounded down to a frame boundary."""
         start = max(0, (start_sample - self.start_sample) // FRAME_SAMPLES)
         end = max(0, (end_sample - self.start_sample) // FRAME_SAMPLES)
@@ -49,8 +49,8 @@ class Clip:
     def can_split(self, sample: int) -> bool:
         return self.start_sample + FRAME_SAMPLES <= sample < self.end_sample
 
-    def split(self, sample: int) -> tuple["Clip", "Clip"]:
-        return self.crop(self.start_sample, sample), self.crop(sample, self.end_sample)
+    def split_at(self, sample: int) -> tuple["Clip", "Clip"]:
+        return self.crop_range(self.start_sample, sample), self.crop_range(sample, self.end_sample)
 
     def find_speech_regions(self) -> list[tuple[int, int]]:
         """Return the sample ranges of speech, without padding or gaps of 0.25 s and more."""
@@ -64,7 +64,7 @@ class Clip:
         # The probability saturates in fluent speech; the level then decides.
         activity = self.probabilities + self.levels / (np.median(self.levels) + 1e-6) / 4
         activity = uniform_filter1d(activity, SMOOTHING_FRAMES, mode="nearest")
-        candidates = self.crop(start_sample, end_sample)
+        candidates = self.crop_range(start_sample, end_sample)
         start = (candidates.start_sample - self.start_sample) // FRAME_SAMPLES
         index = int(activity[start : start + len(candidates.levels)].argmin())
         return candidates.start_sample + index * FRAME_SAMPLES
@@ -136,7 +136,7 @@ class Segmenter:
         start_sample = self._frames.start_sample
         if frame_end + FRAME_SAMPLES - start_sample <= MAX_CLIP_SAMPLES:
             return None
-        cut_sample = self._frames.crop(start_sample, frame_end).find_pause(
+        cut_sample = self._frames.crop_range(start_sample, frame_end).find_pause(
             start_sample + MIN_CUT_SAMPLES,
             min(frame_end - CUT_MARGIN_SAMPLES, self.speech_end_sample),
         )
@@ -147,5 +147,5 @@ class Segmenter:
         return self._take_frames(min(frame_end, self.speech_end_sample + PADDING_SAMPLES))
 
     def _take_frames(self, end_sample: int) -> Clip:
-        clip, self._frames = self._frames.split(end_sample)
+        clip, self._frames = self._frames.split_at(end_sample)
         return clip

@@ -38,5 +38,5 @@ def split_sentences(clip: Clip, text: str) -> list[TimedText]:
                 estimate - PAUSE_SEARCH_SAMPLES, estimate + PAUSE_SEARCH_SAMPLES
             )
             sentence = TimedText(head, clip.start_sample, pause)
-            return [sentence, *split_sentences(clip.crop(pause, clip.end_sample), tail)]
+            return [sentence, *split_sentences(clip.crop_range(pause, clip.end_sample), tail)]
     return [TimedText(text, clip.start_sample, clip.end_sample)]

@@ -55,7 +55,7 @@ class SpeechStream:
 
         open_clip = self._segmenter.open_clip
         if include_partial and open_clip and is_certain_speech(open_clip):
-            self._partial_decoder.update(open_clip, self._segmenter.speech_end_sample)
+            self._partial_decoder.update_text(open_clip, self._segmenter.speech_end_sample)
         return StreamUpdate(
             self._get_finalized_sample(), finals, self._take_partial(finals), has_unclear_speech
         )
@@ -82,7 +82,7 @@ class SpeechStream:
         parts = []
         for clip in clips:
             while change := self._find_speaker_change(clip):
-                head, clip = clip.split(change)
+                head, clip = clip.split_at(change)
                 parts.append(head)
             parts.append(clip)
         return parts

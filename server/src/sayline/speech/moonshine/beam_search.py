@@ -43,7 +43,7 @@ def search_beam(decoder: Decoder, bias: VocabularyBias) -> Hypothesis:
     """Return the best complete hypothesis, or an incomplete one if none ends within the limit."""
     beam = [Hypothesis()]
     completed: list[Hypothesis] = []
-    logits = decoder.start([START_TOKEN])
+    logits = decoder.feed_prefix([START_TOKEN])
     for _ in range(decoder.token_limit):
         candidates = [
             child
@@ -57,7 +57,7 @@ def search_beam(decoder: Decoder, bias: VocabularyBias) -> Hypothesis:
         if not beam:
             break
         decoder.select_rows([hypothesis.parent_row for hypothesis in beam])
-        logits = decoder.step([hypothesis.tokens[-1] for hypothesis in beam])
+        logits = decoder.feed_tokens([hypothesis.tokens[-1] for hypothesis in beam])
     return max(completed or beam, key=attrgetter("score"))
 
 

@@ -16,7 +16,7 @@ def search_from_draft(
 
     Return the tokens and their probabilities; a forced token has probability 1.
     """
-    draft_logits = decoder.start([START_TOKEN, *draft])
+    draft_logits = decoder.feed_prefix([START_TOKEN, *draft])
     tokens, probabilities = list(draft[:forced_count]), [1.0] * forced_count
     logits = draft_logits[forced_count]
     while (token := int(logits.argmax())) != END_TOKEN:
@@ -28,6 +28,6 @@ def search_from_draft(
         if tokens == list(draft[: len(tokens)]):
             logits = draft_logits[len(tokens)]
         else:
-            decoder.truncate(len(tokens))
-            logits = decoder.step([token])[0]
+            decoder.truncate_cache(len(tokens))
+            logits = decoder.feed_tokens([token])[0]
     return tokens, probabilities

@@ -54,28 +54,30 @@ class Decoder:
         duration = len(self._encoding) * SAMPLES_PER_ENCODER_FRAME / SAMPLE_RATE
         return int(duration * MAX_TOKENS_PER_SECOND) + EXTRA_TOKEN_COUNT
 
-    def start(self, tokens: Sequence[int]) -> Tensor:
+    def feed_prefix(self, tokens: Sequence[int]) -> Tensor:
         """Feed `tokens` to a single row and return logits of shape (position, token)."""
-        logits: Tensor = self._run([tokens], SELF_CACHE_NAMES + CROSS_CACHE_NAMES, use_cache=False)[
-            0
-        ]
+        logits: Tensor = self._run_graph(
+            [tokens], SELF_CACHE_NAMES + CROSS_CACHE_NAMES, use_cache=False
+        )[0]
         return logits
 
-    def step(self, tokens: Sequence[int]) -> Tensor:
+    def feed_tokens(self, tokens: Sequence[int]) -> Tensor:
         """Feed one token to each row and return logits of shape (row, token)."""
-        return self._run([[token] for token in tokens], SELF_CACHE_NAMES, use_cache=True)[:, 0]
+        return self._run_graph([[token] for token in tokens], SELF_CACHE_NAMES, use_cache=True)[
+            :, 0
+        ]
 
     def select_rows(self, rows: Sequence[int]) -> None:
         """Drop, reorder or repeat rows."""
         for name in SELF_CACHE_NAMES:
             self._cache[name] = self._cache[name][rows]
 
-    def truncate(self, token_count: int) -> None:
+    def truncate_cache(self, token_count: int) -> None:
         """Discard all but the first `token_count` tokens fed."""
         for name in SELF_CACHE_NAMES:
             self._cache[name] = self._cache[name][:, :, :token_count]
 
-    def _run(
+    def _run_graph(
         self, token_rows: Sequence[Sequence[int]], cache_names: list[str], *, use_cache: bool
     ) -> Tensor:
         inputs = {
