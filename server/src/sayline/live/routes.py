@@ -19,6 +19,7 @@ from sayline.live.finish import finish_session
 from sayline.live.frames import MAX_PCM_BYTES, create_frame
 from sayline.live.live_socket import LiveSocket
 from sayline.live.messages import StartMessage
+from sayline.live.scheduler import SessionKey
 from sayline.live.schemas import BackfillResult, FinishRequest, TypedLine
 from sayline.live.store import SessionStore
 from sayline.live.typed_lines import store_typed_line
@@ -51,7 +52,7 @@ async def stream_captions(
         authenticate = partial(authenticate_user, session_factory, settings, start.token)
         user_id = await scheduler.run_live(authenticate)
         store = SessionStore(session_factory, storage, job_queue, user_id, start.transcript_id)
-        with scheduler.admit_connection(start.transcript_id) as queue:
+        with scheduler.admit_connection(SessionKey(user_id, start.transcript_id)) as queue:
             connection = LiveConnection(socket, store, queue)
             close_code = await connection.run(transcriber, scheduler, authenticate)
     except Exception as error:
