@@ -68,7 +68,8 @@ export function useWaveform({ id, hasPlaybackCopy }: Transcript, barCount: numbe
     queryFn: () =>
       getData(api.http.GET("/transcripts/{id}/waveform", { params: { path: { id } } })),
     enabled: hasPlaybackCopy,
-    staleTime: Infinity,
+    // Peaks change only when late backfill rebuilds the copy, which toggles `enabled`.
+    refetchOnWindowFocus: false,
   });
   return useMemo(() => resamplePeaks(data?.peaks ?? [], barCount), [data, barCount]);
 }
