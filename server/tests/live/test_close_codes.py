@@ -161,9 +161,12 @@ def test_a_closed_connection_frees_its_slot(client):
     assert [len(session.stream_audio(make_words(1))) for session in sessions] == [1, 1, 1]
 
 
-def test_open_sockets_hold_no_database_connection(settings, transcriber, synthesizer, account):
+def test_open_sockets_hold_no_database_connection(
+    settings, transcriber, synthesizer, account, monkeypatch
+):
     settings.database_pool_size = 1
     settings.max_live_sessions = 5
+    monkeypatch.setattr("sayline.live.scheduler.MAX_SESSIONS_PER_USER", settings.max_live_sessions)
     app = create_app(settings, transcriber, synthesizer, create_mailer(settings))
 
     with TestClient(app, headers=account.headers) as client, ExitStack() as stack:
