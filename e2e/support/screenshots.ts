@@ -22,7 +22,9 @@ export async function doubleTextSize(page: Page): Promise<void> {
     const textStyles = [
       ...document.querySelectorAll<HTMLElement>("[dir=auto], [dir=auto] span, input, textarea"),
     ]
-      .filter((element) => !element.closest("[role=tab], [data-scaled]"))
+      .filter(
+        (element) => !element.closest("[role=tab], [data-testid=caption-preview], [data-scaled]"),
+      )
       .map((element) => {
         const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontFamily, fontSize, lineHeight };

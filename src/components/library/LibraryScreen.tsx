@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   titleBar: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
     minHeight: 48,

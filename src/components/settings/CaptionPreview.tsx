@@ -19,7 +19,8 @@ export function CaptionPreview(): ReactElement {
     >
       <Text
         allowFontScaling={false}
-        style={[styles.text, { fontFamily: font, fontSize, lineHeight, color: colors.text }]}
+        numberOfLines={Math.max(1, Math.floor(height / lineHeight))}
+        style={{ fontFamily: font, fontSize, lineHeight, color: colors.text }}
       >
         Captions look like this <Text style={{ color: colors.partialText }}>as they arrive</Text>
       </Text>
@@ -30,10 +31,9 @@ export function CaptionPreview(): ReactElement {
 const styles = StyleSheet.create({
   preview: {
     paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.sm,
+    justifyContent: "center",
     borderWidth: 1,
     borderRadius: radii.card,
     overflow: "hidden",
   },
-  text: { marginVertical: "auto" },
 });
