@@ -44,7 +44,7 @@ class Settings(BaseSettings):
     cors_origins: Annotated[list[str], NoDecode] = []
 
     max_live_sessions: int = Field(8, ge=1)
-    file_thread_count: int = Field(2, ge=1)
+    file_thread_count: int = Field(4, ge=1)
     storage_quota_bytes: int = Field(5_000_000_000, ge=0)
 
     smtp_host: str | None = None
