@@ -43,6 +43,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 30_000 },
   workers: 2,
+  // Audio plays in real time, so the real recognizer gets slightly different input on each run.
+  retries: process.env.CI ? 2 : 0,
   forbidOnly: !!process.env.CI,
   reporter: "list",
   use: {

@@ -6,12 +6,14 @@ import { openSharedTab, playInTab, shareWithoutAudio } from "./sharedTab";
 
 const TRAIN = "The train to the city leaves in the morning.";
 const DINNER = "We will have dinner near the station.";
+// The recognizer mishears "dinner" in the American voice about one time in four.
+const BRITISH_VOICE_INDEX = 1;
 
 test("speech through the microphone becomes captions and is saved", async ({
   user,
   launchCaptions,
 }) => {
-  const speech = await synthesizeSpeech(user, `${TRAIN} ${DINNER}`);
+  const speech = await synthesizeSpeech(user, `${TRAIN} ${DINNER}`, BRITISH_VOICE_INDEX);
   const captions = await launchCaptions({ microphoneWav: speech });
   await captions.open();
   await captions.page.getByLabel("Microphone to use").selectOption({ index: 1 });
@@ -27,8 +29,8 @@ test("speech through the microphone becomes captions and is saved", async ({
 });
 
 test("a shared tab and the microphone are captioned together", async ({ user, launchCaptions }) => {
-  const microphoneSpeech = await synthesizeSpeech(user, TRAIN);
-  const tabSpeech = await synthesizeSpeech(user, DINNER);
+  const microphoneSpeech = await synthesizeSpeech(user, TRAIN, BRITISH_VOICE_INDEX);
+  const tabSpeech = await synthesizeSpeech(user, DINNER, BRITISH_VOICE_INDEX);
   const captions = await launchCaptions({ microphoneWav: microphoneSpeech });
   await captions.open();
   const tab = await openSharedTab(captions.page);
@@ -44,7 +46,7 @@ test("a tab is captioned while it is in front, until it closes", async ({
   user,
   launchCaptions,
 }) => {
-  const speech = await synthesizeSpeech(user, DINNER);
+  const speech = await synthesizeSpeech(user, DINNER, BRITISH_VOICE_INDEX);
   const captions = await launchCaptions({ permissions: [] });
   await captions.open();
   const tab = await openSharedTab(captions.page);
@@ -59,7 +61,7 @@ test("a tab is captioned while it is in front, until it closes", async ({
 });
 
 test("another tab can be shared after the first has closed", async ({ user, launchCaptions }) => {
-  const speech = await synthesizeSpeech(user, DINNER);
+  const speech = await synthesizeSpeech(user, DINNER, BRITISH_VOICE_INDEX);
   const captions = await launchCaptions();
   await captions.open();
   const firstTab = await openSharedTab(captions.page);
@@ -110,7 +112,7 @@ test("a browser without tab audio says so", async ({ launchCaptions }) => {
 });
 
 test("captions continue while the user is on another page", async ({ user, launchCaptions }) => {
-  const speech = await synthesizeSpeech(user, `${TRAIN} ${DINNER}`);
+  const speech = await synthesizeSpeech(user, `${TRAIN} ${DINNER}`, BRITISH_VOICE_INDEX);
   const captions = await launchCaptions({ microphoneWav: speech });
   await captions.open();
   await captions.start();
