@@ -115,6 +115,17 @@ describe("status", () => {
     expect(live.state.notice).toBeNull();
   });
 
+  it("reconnects when a slow network made its start message time out", async () => {
+    const live = await startSession();
+    live.server.lateStartCount = 1;
+    live.server.socket?.closeFromServer(1012);
+    await live.say(1);
+    await live.clock.advance(15_000);
+
+    expect(live.state).toMatchObject({ phase: "running", status: { signal: "good" } });
+    expect(live.shownWords).toEqual(["w0"]);
+  });
+
   it.each([4400, 4401, 4404, 4409, 4413])("stops for good on close code %i", async (code) => {
     const live = await startSession();
     await live.say(1);

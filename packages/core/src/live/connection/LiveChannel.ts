@@ -5,7 +5,14 @@ import type { LiveDependencies } from "../dependencies";
 import type { Signal } from "../state";
 import type { TranscriptSync } from "../sync/TranscriptSync";
 import { Connection } from "./Connection";
-import { CLOSE_AT_CAPACITY, type Rejection, REJECTIONS, type ServerMessage } from "./protocol";
+import {
+  CLOSE_AT_CAPACITY,
+  CLOSE_UNAUTHORIZED,
+  type Rejection,
+  REJECTIONS,
+  type ServerMessage,
+  START_MESSAGE_TIMEOUT_MS,
+} from "./protocol";
 
 const FIRST_CONNECTION_GRACE_MS = 5000;
 const ATTEMPT_TIMEOUT_MS = 8000;
@@ -143,7 +150,12 @@ export class LiveChannel {
 
   private handleClose(code: number | undefined): void {
     const rejection = code === undefined ? undefined : REJECTIONS[code];
-    if (rejection && !this.isClosing) this.reject(rejection);
+    // A stalled network can hold `start` past the server's timeout, which says nothing about the token.
+    const isStartTimeout =
+      code === CLOSE_UNAUTHORIZED &&
+      !this.readyConnection &&
+      this.attemptAgeMs >= START_MESSAGE_TIMEOUT_MS;
+    if (rejection && !isStartTimeout && !this.isClosing) this.reject(rejection);
     else this.failAttempt(code === CLOSE_AT_CAPACITY);
   }
 

@@ -9,6 +9,10 @@ export type MessageOf<Type> = Extract<ServerMessage, { type: Type }>;
 export type Rejection = "rejected" | "replaced" | "timeLimitReached" | "unsupportedLanguage";
 
 export const CLOSE_AT_CAPACITY = 1013;
+export const CLOSE_UNAUTHORIZED = 4401;
+
+/** The server closes with CLOSE_UNAUTHORIZED if `start` has not arrived after this long. */
+export const START_MESSAGE_TIMEOUT_MS = 5000;
 
 /** The close codes after which a client must not reconnect. */
 export const REJECTIONS: Partial<Record<number, Rejection>> = {

@@ -17,6 +17,8 @@ export class FakeServer implements TranscriptGateway {
   isAtCapacity = false;
   isRecognizerStalled = false;
   isUploadStalled = false;
+  /** This many `start` messages arrive after the server has stopped waiting for them. */
+  lateStartCount = 0;
   isSavingAudio = true;
   duplicatesFinals = false;
   httpLatencyMs = 50;

@@ -1,5 +1,9 @@
 import { toMs } from "../audio/sampleTime";
-import type { ClientMessage, ServerMessage } from "../connection/protocol";
+import {
+  type ClientMessage,
+  type ServerMessage,
+  START_MESSAGE_TIMEOUT_MS,
+} from "../connection/protocol";
 import type { Socket } from "../devices";
 import type { FakeServer } from "./FakeServer";
 import { FakeRecognizer } from "./FakeTranscript";
@@ -72,6 +76,11 @@ export class FakeSocket implements Socket {
   }
 
   private start(transcriptId: string): void {
+    if (this.server.lateStartCount > 0) {
+      this.server.lateStartCount--;
+      this.server.clock.schedule(START_MESSAGE_TIMEOUT_MS, () => this.closeFromServer(4401));
+      return;
+    }
     const transcript = this.server.transcripts.get(transcriptId);
     if (transcript?.status !== "recording") return this.closeFromServer(4404);
     if (this.server.isAtCapacity) return this.closeFromServer(1013);
