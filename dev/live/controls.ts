@@ -1,8 +1,8 @@
 /**
  * `zeros` is how an Android microphone behaves during a phone call, and `stalled` is how iOS does.
- * `noise` is loud sound without speech.
+ * `noise` is loud sound without speech. `unavailable` makes every start fail.
  */
-export type MicrophoneMode = "normal" | "zeros" | "stalled" | "noise";
+export type MicrophoneMode = "normal" | "zeros" | "stalled" | "noise" | "unavailable";
 
 /** What the stand-ins were asked to do, in order. Times are `performance.now()` values. */
 export type PreviewLog = {
@@ -27,6 +27,10 @@ export type LivePreviewControls = {
 
 /** While this `localStorage` key exists, the microphone permission is denied. */
 export const PERMISSION_DENIED_KEY = "preview.microphoneDenied";
+
+export function isPermissionDenied(): boolean {
+  return localStorage.getItem(PERMISSION_DENIED_KEY) !== null;
+}
 
 declare global {
   interface Window {

@@ -4,7 +4,7 @@ import type { LiveServices } from "@/services/live/types";
 
 import { AudioMixer, decodeAudio } from "./audioMixer";
 import { createControlPanel } from "./controlPanel";
-import { PERMISSION_DENIED_KEY, type PreviewLog } from "./controls";
+import { isPermissionDenied, type PreviewLog } from "./controls";
 import { PreviewMicrophone } from "./previewMicrophone";
 import { createPreviewDeviceVoices, createPreviewPlayer } from "./previewSpeech";
 import { createPreviewPhraseCache, createPreviewRecordingStore } from "./previewStorage";
@@ -22,7 +22,7 @@ export function createPreviewLiveServices(): LiveServices {
   };
   const mixer = new AudioMixer();
   const backgroundListeners = new Set<(isInBackground: boolean) => void>();
-  const isPermissionGranted = async () => localStorage.getItem(PERMISSION_DENIED_KEY) === null;
+  const isPermissionGranted = async () => !isPermissionDenied();
 
   async function playAudio(file: ArrayBuffer) {
     const buffer = await decodeAudio(file);

@@ -1,7 +1,7 @@
 import type { Microphone, MicrophoneBuffer } from "@sayline/core/live";
 
 import { type AudioMixer, getCurrentSample, SAMPLE_RATE } from "./audioMixer";
-import type { MicrophoneMode } from "./controls";
+import { isPermissionDenied, type MicrophoneMode } from "./controls";
 
 const BUFFER_INTERVAL_MS = 100;
 
@@ -16,6 +16,8 @@ export class PreviewMicrophone implements Microphone {
   ) {}
 
   async start(onBuffer: (buffer: MicrophoneBuffer) => void): Promise<void> {
+    if (isPermissionDenied()) throw new Error("The microphone permission is denied.");
+    if (this.mode === "unavailable") throw new Error("The microphone has mode=unavailable.");
     clearInterval(this.timer);
     let nextSample = getCurrentSample();
     this.timer = setInterval(() => {

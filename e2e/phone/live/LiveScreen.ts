@@ -74,6 +74,14 @@ export class LiveScreen {
     await expect(this.dialog).toBeHidden();
   }
 
+  /** Ends the app with no Stop, restores the network, and opens the app again. */
+  async relaunchOnline(): Promise<void> {
+    const appUrl = this.page.url();
+    await this.page.goto("about:blank");
+    await this.page.context().setOffline(false);
+    await this.page.goto(appUrl);
+  }
+
   playAudio(file: Buffer): Promise<{ startedAtMs: number; durationMs: number }> {
     return this.page.evaluate(
       (base64) =>

@@ -58,10 +58,7 @@ test("a session recorded offline is captioned after the app restarts", async ({
   const { durationMs } = await live.playAudio(speech);
   await page.waitForTimeout(durationMs + 2000);
 
-  const appUrl = page.url();
-  await page.goto("about:blank");
-  await context.setOffline(false);
-  await page.goto(appUrl);
+  await live.relaunchOnline();
 
   expect(joinSegments(await live.waitForSavedTranscript())).toMatch(/tablet with food/i);
 });

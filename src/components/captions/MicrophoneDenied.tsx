@@ -1,4 +1,5 @@
 import type { SectionName } from "@sayline/core/design";
+import { LIVE_TEXT } from "@sayline/core/live";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -7,15 +8,11 @@ import { useServices } from "@/services/ServicesContext";
 
 export function MicrophoneDenied({ section }: { section: SectionName }): ReactElement {
   const { microphonePermission } = useServices().live;
+  const { title, detail, action } = LIVE_TEXT.microphoneDenied;
   return (
-    <StateView
-      icon="microphone-slash"
-      section={section}
-      title="The microphone is off"
-      message="Sayline needs the microphone to turn speech into captions. You can allow it in your phone's settings."
-    >
+    <StateView icon="microphone-slash" section={section} title={title} message={detail}>
       <Button
-        label="Open settings"
+        label={action}
         variant="outline"
         section={section}
         onPress={() => microphonePermission.openSettings()}

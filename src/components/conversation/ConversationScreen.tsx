@@ -31,9 +31,10 @@ import { VoiceSheet } from "./VoiceSheet";
 const COMPACT_HEIGHT = { portrait: 540, landscape: 260 };
 
 const TIPS: Tip[] = [
+  { icon: "keyboard", text: "Type a reply and Sayline says it aloud." },
   {
     icon: "volume-up",
-    text: "Type a reply and Sayline says it aloud. Turn the phone's volume up first.",
+    text: "Sayline can't tell if they hear it. Turn the volume up, and check that sound isn't going to headphones or hearing aids.",
   },
   { icon: "sync-alt", text: "Across a table, Flip turns the top half to face the other person." },
 ];
@@ -116,7 +117,7 @@ export function ConversationScreen(): ReactElement {
               isDenied={isDenied}
               onOpenStyle={() => setSheet("style")}
             />
-            <SessionAlerts isCompact={isCompact || isFlipped} />
+            <SessionAlerts isCompact={isCompact || isFlipped} isMicrophoneDenied={isDenied} />
             {isFlipped && !isIdle && <PartnerView replyText={reply?.text} isCompact={isCompact} />}
             <View style={styles.captions}>
               {isIdle ? idleContent : <CaptionList actions={rowActions} />}

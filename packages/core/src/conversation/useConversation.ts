@@ -6,6 +6,7 @@ import { useAccount } from "../account";
 import { useLiveServices } from "../live/react/LiveProvider";
 import { createSerialQueue } from "../live/serialQueue";
 import { usePreferences } from "../preferences";
+import { addLine } from "./addLine";
 import { Conversation, type VoiceSettings } from "./Conversation";
 import { useConversationServices } from "./ConversationProvider";
 import type { ConversationActions, ConversationState } from "./state";
@@ -44,12 +45,7 @@ export function useConversation(): ConversationState & ConversationActions {
   const conversation = useMemo(() => {
     const enqueue = createSerialQueue();
     return new Conversation(output, (text) =>
-      enqueue(async () => {
-        // A line needs a transcript. `start` does nothing if a session exists.
-        const saveAudio = consent.store.getState().isEnabled;
-        await actions.start({ source: "conversation", saveAudio });
-        actions.addTypedLine(text);
-      }),
+      enqueue(() => addLine(actions, text, consent.store.getState().isEnabled)),
     );
   }, [output, actions, consent]);
 

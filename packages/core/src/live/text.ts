@@ -14,6 +14,14 @@ export const LIVE_TEXT = {
     confirm: "They agree",
     decline: "Don't record",
   },
+  microphoneDenied: {
+    title: "The microphone is off",
+    detail:
+      "Sayline needs the microphone to turn speech into captions. You can allow it in your phone's settings.",
+    sessionDetail:
+      "Your replies are saved, but there are no captions. Allow it in your phone's settings.",
+    action: "Open settings",
+  },
   saveAudio: { label: "Save audio", detail: "Keep a recording with the captions" },
   idle: { title: "Ready when you are", detail: "Press Start, and what is said appears here." },
   waiting: "Words appear here when someone speaks.",

@@ -1,4 +1,5 @@
 import { startSession, type LiveHarness } from "../../live/testing/LiveHarness";
+import { addLine } from "../addLine";
 import { Conversation } from "../Conversation";
 import type { DeviceVoices, PhraseCache, ReplyPlayer } from "../devices";
 import { SpeechLibrary, type SpeechRequest } from "../SpeechLibrary";
@@ -27,7 +28,7 @@ function createMemoryPhraseCache(): PhraseCache & { entries: Map<string, Uint8Ar
   };
 }
 
-function createConversation(live: LiveHarness) {
+export function createConversation(live: LiveHarness) {
   const { clock, microphone, actions } = live;
   /** One entry for each sound, telling whether the microphone was capturing when it began. */
   const sounds: { wasCapturing: boolean }[] = [];
@@ -50,7 +51,7 @@ function createConversation(live: LiveHarness) {
   const cache = createMemoryPhraseCache();
   const library = new SpeechLibrary(synthesize, cache);
   const output = new VoiceOutput({ player, deviceVoices }, library, clock, actions.setMuted);
-  const conversation = new Conversation(output, async (text) => actions.addTypedLine(text));
+  const conversation = new Conversation(output, (text) => addLine(actions, text, false));
 
   return {
     ...{ live, clock, conversation, library, cache, player, deviceVoices, synthesize, sounds },

@@ -49,6 +49,16 @@ export class AudioCapture {
     this.watchdog.resetTimeouts();
   }
 
+  /** Starts the timeline at once. A microphone that cannot start is a lost signal, and is retried. */
+  startWithRetries(): void {
+    this.accountedAt = this.clock.now();
+    this.watchdog.resetTimeouts();
+    this.start().catch(() => {
+      this.watchdog.recordStartFailure();
+      if (this.isRunning) this.setFiller("gap");
+    });
+  }
+
   async stop(): Promise<void> {
     if (!this.isRunning) return;
     this.isRunning = false;
@@ -63,7 +73,7 @@ export class AudioCapture {
     if (isSuspended) this.suspensions.add(suspension);
     else this.suspensions.delete(suspension);
 
-    if (this.suspensions.has("interrupted")) this.setFiller("gap");
+    if (!this.hasSignal) this.setFiller("gap");
     else if (this.isMuted) this.setFiller("silence");
     this.watchdog.resetTimeouts();
     await this.applyMicrophoneState();

@@ -21,6 +21,10 @@ export class SignalWatchdog {
     this.lastBufferAt = this.lastSoundAt = this.clock.now();
   }
 
+  recordStartFailure(): void {
+    this.isSignalLost = true;
+  }
+
   recordBuffer(hasSound: boolean): void {
     this.lastBufferAt = this.clock.now();
     this.missedCheckCount = 0;

@@ -56,8 +56,20 @@ export class LiveController {
 
   /** Resolves when the session is running or has failed to start, also if it was already starting. */
   start(options: StartOptions): Promise<void> {
-    if (this.phase === "idle") this.started = this.startSession(options);
+    if (this.phase === "idle") {
+      this.started = this.startSession(options, { isMicrophoneRequired: true });
+    }
     return this.started;
+  }
+
+  /** Starts a session unless one exists. It runs also while the microphone is denied or in use. */
+  async ensureSession(options: StartOptions): Promise<void> {
+    // A start in progress can still fail.
+    await this.started;
+    if (this.phase === "idle") {
+      this.started = this.startSession(options, { isMicrophoneRequired: false });
+    }
+    await this.started;
   }
 
   stop(): void {
@@ -102,7 +114,10 @@ export class LiveController {
     await this.reconciler.clear();
   }
 
-  private async startSession({ source, saveAudio }: StartOptions): Promise<void> {
+  private async startSession(
+    { source, saveAudio }: StartOptions,
+    { isMicrophoneRequired }: { isMicrophoneRequired: boolean },
+  ): Promise<void> {
     const title = formatDateTime(Date.now());
     const { language } = this.settings;
     const transcriptId = this.dependencies.createId();
@@ -118,7 +133,8 @@ export class LiveController {
     this.feed.reset({ phase: "starting", source, isSavingAudio: saveAudio, defaultTitle: title });
 
     try {
-      await session.capture.start();
+      if (isMicrophoneRequired) await session.capture.start();
+      else session.capture.startWithRetries();
       if (this.session === session) await this.reconciler.register(session.sync);
     } catch (error) {
       if (this.session === session) this.failStart(error);

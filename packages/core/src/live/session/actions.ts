@@ -1,10 +1,12 @@
 import { cleanText, MAX_SPEAKER_LABEL_LENGTH } from "../../transcripts";
 import { MAX_SESSION_MS } from "../audio/sampleTime";
-import type { LiveActions } from "../state";
+import type { LiveActions, StartOptions } from "../state";
 import type { LiveController } from "./LiveController";
 
 /** What Conversation needs from the session. */
 export interface ReplyActions {
+  /** Starts a session if there is none, even without a microphone. Never rejects. */
+  ensureSession(options: StartOptions): Promise<void>;
   /** Does nothing unless a session is running. `text` must be clean; see `cleanText`. */
   addTypedLine(text: string): void;
   /** Resolves once the microphone has been released or restarted. Muted time is sent as zeros. */
@@ -14,6 +16,7 @@ export interface ReplyActions {
 export function createLiveActions(controller: LiveController): LiveActions & ReplyActions {
   return {
     start: (options) => controller.start(options),
+    ensureSession: (options) => controller.ensureSession(options),
     stop: () => controller.stop(),
     save: (title) => controller.save(title),
     discard: () => controller.discard(),
