@@ -1,17 +1,8 @@
-import type { Page } from "@playwright/test";
-
 import { expect, test } from "./LiveScreen";
+import { getReplyStatus, getTextBox, speakReply } from "./replies";
 
 /** What a 375 by 667 phone has left above its keyboard. */
 const KEYBOARD_OPEN_VIEWPORT = { width: 375, height: 387 };
-
-const getTextBox = (page: Page) => page.getByRole("textbox", { name: "Your reply" });
-const getReplyStatus = (page: Page) => page.getByTestId("reply-status");
-
-async function speakReply(page: Page, text: string): Promise<void> {
-  await getTextBox(page).fill(text);
-  await page.getByRole("button", { name: "Speak", exact: true }).click();
-}
 
 test.beforeEach(({ live }) => live.open("Conversation"));
 
@@ -56,6 +47,29 @@ test("a reply can be stopped and repeated without a second line", async ({ page,
   await live.getButton("Repeat").click();
   await expect.poll(async () => (await live.getLog()).playbacks).toHaveLength(2);
   await expect(page.getByTestId("typed-line")).toHaveCount(1);
+});
+
+test("a finished reply says to check the volume", async ({ page }) => {
+  await speakReply(page, "Yes");
+  await expect(getReplyStatus(page)).toContainText("Not heard? Turn the volume up.");
+});
+
+test("replies made offline are saved in order after the app is killed", async ({
+  page,
+  context,
+  live,
+}) => {
+  await context.setOffline(true);
+  for (const text of ["Where is the lift?", "I need the third floor."]) {
+    await speakReply(page, text);
+    await live.getButton("Close").click();
+  }
+  await live.relaunchOnline();
+
+  expect((await live.waitForSavedTranscript()).segments).toMatchObject([
+    { speakerKey: "ME", text: "Where is the lift?" },
+    { speakerKey: "ME", text: "I need the third floor." },
+  ]);
 });
 
 test("a reply that cannot be spoken is shown in large type", async ({ page, live }) => {

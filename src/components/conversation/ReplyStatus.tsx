@@ -17,6 +17,9 @@ const ICONS: Record<Exclude<Reply["status"], "preparing">, IconName> = {
   failed: "exclamation-triangle",
 };
 
+/** No Expo module reports the output volume, so playback that ends normally may have been silent. */
+const VOLUME_HINT = "Not heard? Turn the volume up.";
+
 type Props = { reply: Reply; onStop: () => void; onRepeat: () => void };
 
 /** Shows a user who cannot hear the reply whether it is being spoken, and how it ended. */
@@ -44,9 +47,16 @@ export function ReplyStatus({ reply: { status, label }, onStop, onRepeat }: Prop
       ) : (
         <Icon name={ICONS[status]} color={color} size={16} />
       )}
-      <AppText variant="label" style={styles.label} {...textProps}>
-        {label}
-      </AppText>
+      <View style={styles.text}>
+        <AppText variant="label" style={styles.label} {...textProps}>
+          {label}
+        </AppText>
+        {status === "finished" && (
+          <AppText variant="detail" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
+            {VOLUME_HINT}
+          </AppText>
+        )}
+      </View>
       <Touchable
         aria-label={actionLabel}
         onPress={isActive ? onStop : onRepeat}
@@ -71,7 +81,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.screen,
     borderBottomWidth: 1,
   },
-  label: { flex: 1, fontSize: 15 },
+  text: { flex: 1, paddingVertical: spacing.xs },
+  label: { fontSize: 15 },
   action: {
     flexDirection: "row",
     alignItems: "center",
