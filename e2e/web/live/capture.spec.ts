@@ -2,12 +2,8 @@ import { synthesizeSpeech } from "../../support/speech";
 import { openPage } from "../support/session";
 import { getText } from "./CaptionsPage";
 import { expect, test } from "./fixtures";
+import { BRITISH_VOICE_INDEX, DINNER, TRAIN } from "./sentences";
 import { openSharedTab, playInTab, shareWithoutAudio } from "./sharedTab";
-
-const TRAIN = "The train to the city leaves in the morning.";
-const DINNER = "We will have dinner near the station.";
-// The recognizer mishears "dinner" in the American voice about one time in four.
-const BRITISH_VOICE_INDEX = 1;
 
 test("speech through the microphone becomes captions and is saved", async ({
   user,

@@ -19,12 +19,14 @@ const MICROPHONE_FILE_SECONDS = 180;
 interface BrowserOptions {
   /** A 16 kHz WAV file that the fake microphone plays once, from Start. The default is a beep. */
   microphoneWav?: Buffer;
+  /** False leaves the silence in `microphoneWav` as exact zeros. */
+  hasRoomNoise?: boolean;
   permissions?: string[];
 }
 
 /** Adds quiet after the speech, and a noise floor: exact zeros would mean a dead microphone. */
-function addRoomNoise(wav: Buffer): Buffer {
-  const padded = createSilence("", MICROPHONE_FILE_SECONDS).buffer;
+export function addRoomNoise(wav: Buffer, totalSeconds = MICROPHONE_FILE_SECONDS): Buffer {
+  const padded = createSilence("", totalSeconds).buffer;
   wav.copy(padded, WAV_HEADER_BYTES, WAV_HEADER_BYTES);
   for (let offset = WAV_HEADER_BYTES; offset < padded.length; offset += 2) {
     if (padded.readInt16LE(offset) === 0) padded.writeInt16LE((offset % 14) - 6, offset);
@@ -39,14 +41,14 @@ export const test = base.extend<{
 }>({
   async launchCaptions({ playwright, launchOptions, user }, use, testInfo) {
     const browsers: Browser[] = [];
-    await use(async ({ microphoneWav, permissions = ["microphone"] } = {}) => {
+    await use(async ({ microphoneWav, hasRoomNoise = true, permissions = ["microphone"] } = {}) => {
       const args = [
         "--use-fake-device-for-media-stream",
         `--auto-select-tab-capture-source-by-title=${SHARED_TAB_TITLE}`,
       ];
       if (microphoneWav) {
         const wavPath = testInfo.outputPath("microphone.wav");
-        await writeFile(wavPath, addRoomNoise(microphoneWav));
+        await writeFile(wavPath, hasRoomNoise ? addRoomNoise(microphoneWav) : microphoneWav);
         args.push(`--use-file-for-fake-audio-capture=${wavPath}%noloop`);
       }
       // A muted browser shares silent tabs.

@@ -25,7 +25,7 @@ export function WebLiveProvider({ children }: { children: ReactNode }) {
 
 function SessionOverlays() {
   const { microphone, haptics, floatingWindow } = useWebDevices();
-  const { hasTabEnded } = useStore(microphone.store);
+  const { hasTabEnded, isMicrophoneLost } = useStore(microphone.store);
   const { openWindow } = useStore(floatingWindow.store);
   const phase = useLiveState((state) => state.phase);
   const isCapturing = phase === "starting" || phase === "running";
@@ -35,10 +35,13 @@ function SessionOverlays() {
     if (isCapturing) return () => microphone.releaseTab();
   }, [isCapturing, microphone]);
 
-  // While the microphone still delivers sound, the session cannot tell that the tab has gone.
+  // While one source still delivers sound, the session cannot tell that the other has gone.
   useEffect(() => {
     if (hasTabEnded) haptics.vibrate("warning");
   }, [hasTabEnded, haptics]);
+  useEffect(() => {
+    if (isMicrophoneLost) haptics.vibrate("warning");
+  }, [isMicrophoneLost, haptics]);
 
   // The floating window stays until the title is given, to show why a session ended by itself.
   useEffect(() => {

@@ -4,10 +4,12 @@ import { useStore } from "zustand";
 import { useWebDevices } from "./webDevices";
 
 export const TAB_ENDED_TITLE = "The tab is no longer shared";
+export const MICROPHONE_LOST_TITLE = "No microphone signal";
 
-/** Returns the title of the banner that the captions show, if any. */
+/** Returns the title of the first banner that the captions show, if any. */
 export function useProblemTitle(): string | undefined {
-  const { hasTabEnded } = useStore(useWebDevices().microphone.store);
+  const { hasTabEnded, isMicrophoneLost } = useStore(useWebDevices().microphone.store);
   const noticeTitle = useLiveState((state) => state.notice?.title);
-  return hasTabEnded ? TAB_ENDED_TITLE : noticeTitle;
+  if (hasTabEnded) return TAB_ENDED_TITLE;
+  return noticeTitle ?? (isMicrophoneLost ? MICROPHONE_LOST_TITLE : undefined);
 }

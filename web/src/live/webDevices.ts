@@ -15,7 +15,7 @@ export interface WebDevices extends LiveDevices {
 
 export function createWebDevices(): WebDevices {
   return {
-    microphone: new BrowserMicrophone(),
+    microphone: new BrowserMicrophone(systemClock),
     openSocket: (url) => new WebSocket(url),
     recordings: createRecordingStore(),
     haptics: new ScreenFlash(),

@@ -1,4 +1,5 @@
 export { MAX_SPEAKER_LABEL_LENGTH, MAX_TITLE_LENGTH } from "../transcripts";
+export { SignalWatchdog } from "./audio/SignalWatchdog";
 export { systemClock } from "./clock";
 export * from "./devices";
 export { createProcessLocks } from "./locks";

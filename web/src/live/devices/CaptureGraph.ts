@@ -1,6 +1,9 @@
 import type { MicrophoneBuffer } from "@sayline/core/live";
 
+import { type CaptureInput, type CaptureMessage, INPUT_INDEXES } from "./captureMessage";
 import processorUrl from "./captureProcessor?worker&url";
+
+export type CaptureBuffer = MicrophoneBuffer & CaptureMessage;
 
 async function createContext(): Promise<AudioContext> {
   const context = new AudioContext();
@@ -18,7 +21,7 @@ async function createContext(): Promise<AudioContext> {
 export class CaptureGraph {
   private loadedContext: Promise<AudioContext> | null = null;
   private capture: { context: AudioContext; node: AudioWorkletNode } | null = null;
-  private sources: AudioNode[] = [];
+  private readonly sources = new Map<CaptureInput, AudioNode>();
 
   /** Downloads the worklet once, so that capture can later start and restart with no network. */
   load(): Promise<AudioContext> {
@@ -29,34 +32,37 @@ export class CaptureGraph {
     return this.loadedContext;
   }
 
-  async start(onBuffer: (buffer: MicrophoneBuffer) => void): Promise<void> {
+  async start(onBuffer: (buffer: CaptureBuffer) => void): Promise<void> {
     const context = await this.load();
     const node = new AudioWorkletNode(context, "capture", {
+      numberOfInputs: Object.keys(INPUT_INDEXES).length,
       numberOfOutputs: 0,
       channelCount: 1,
       channelCountMode: "explicit",
     });
-    node.port.onmessage = ({ data }: MessageEvent<Float32Array>) =>
-      onBuffer({ samples: data, sampleRate: context.sampleRate });
+    node.port.onmessage = ({ data }: MessageEvent<CaptureMessage>) =>
+      onBuffer({ ...data, sampleRate: context.sampleRate });
     this.capture = { context, node };
     // Not awaited: while audio output is blocked this stays pending, and the session warns instead.
     void context.resume();
   }
 
-  /** Does nothing unless started. An ended track would deliver zeros, so it is disconnected. */
-  addStream(stream: MediaStream): void {
+  /** Replaces the stream at `input`. Does nothing unless started. */
+  connect(input: CaptureInput, stream: MediaStream): void {
     if (!this.capture) return;
     const source = this.capture.context.createMediaStreamSource(stream);
-    source.connect(this.capture.node);
+    this.sources.get(input)?.disconnect();
+    this.sources.set(input, source);
+    source.connect(this.capture.node, 0, INPUT_INDEXES[input]);
+    // An ended track would deliver zeros.
     stream.getAudioTracks()[0]?.addEventListener("ended", () => source.disconnect());
-    this.sources.push(source);
   }
 
   stop(): void {
-    for (const source of this.sources) source.disconnect();
+    for (const source of this.sources.values()) source.disconnect();
     this.capture?.node.port.postMessage("stop");
     void this.capture?.context.suspend();
-    this.sources = [];
+    this.sources.clear();
     this.capture = null;
   }
 }

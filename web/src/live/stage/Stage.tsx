@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 
 import { joinClassNames } from "../../ui/classNames";
 import { useWebDevices } from "../webDevices";
+import { MicrophoneLostBanner } from "./MicrophoneLostBanner";
 import { NoticeBanner } from "./NoticeBanner";
 import styles from "./Stage.module.css";
 import { StatusRow } from "./StatusRow";
@@ -18,6 +19,7 @@ export function Stage({ children }: { children: ReactNode }) {
     <div className={styles.stage} style={useStageColors()}>
       <StatusRow />
       <NoticeBanner className={styles.banner} />
+      <MicrophoneLostBanner className={styles.banner} />
       <div role="status" className={styles.alertRegion}>
         {attentionLabel && (
           <p className={styles.alert}>
