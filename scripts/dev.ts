@@ -5,14 +5,13 @@ import { networkInterfaces } from "node:os";
 
 import { concurrently, type ConcurrentlyCommandInput } from "concurrently";
 
+import workerCommands from "../server/dev/worker_commands.json";
 import { findLanAddress } from "./lanAddress";
 
 const API_PORT = 8000;
 const WEB_URL = "http://localhost:5173";
 const PREVIEW_PORT = 8082;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
-
-const CELERY_WORKER = "celery --quiet --app sayline.worker worker";
 
 function prepareDatabase(): void {
   if (!existsSync("server/.venv")) {
@@ -52,13 +51,8 @@ function startProcesses(isPreview: boolean): void {
         "api",
         `uvicorn --factory sayline.main:create_production_app --host ${apiHost} --port ${API_PORT}`,
       ),
-      createServerCommand(
-        "jobs",
-        `${CELERY_WORKER} --queues jobs --concurrency 2 --hostname jobs@%h`,
-      ),
-      createServerCommand(
-        "periodic",
-        `${CELERY_WORKER} --queues maintenance --pool solo --beat --hostname maintenance@%h`,
+      ...Object.entries(workerCommands).map(([name, command]) =>
+        createServerCommand(name, command),
       ),
       { name: "web", command: "npm run --silent dev --workspace web -- --clearScreen false" },
       { name: "expo", ...expoCommand },

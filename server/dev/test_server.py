@@ -1,5 +1,6 @@
 """Runs the API and the workers with the real engines, on data that is deleted at exit."""
 
+import json
 import os
 import signal
 import subprocess
@@ -26,10 +27,9 @@ HIGH_RATE_LIMITS = {
 }
 
 API_COMMAND = f"uvicorn --factory sayline.main:create_production_app --host {LOOPBACK_ADDRESS}"
-WORKER_COMMANDS = (
-    "celery -A sayline.worker worker --queues jobs --concurrency 2 --hostname jobs@%h",
-    "celery -A sayline.worker worker --queues maintenance --pool solo --beat"
-    " --hostname maintenance@%h",
+# The file job worker, then the periodic one. `npm run dev` reads the same file.
+WORKER_COMMANDS: tuple[str, ...] = tuple(
+    json.loads(Path(__file__).with_name("worker_commands.json").read_text()).values()
 )
 
 
