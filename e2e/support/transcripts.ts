@@ -6,11 +6,13 @@ import type { TestUser } from "./users";
 
 const SAMPLES_PER_MS = 16;
 
+export type Line = [speakerKey: string, text: string];
+
 type TranscriptOptions = {
   title: string;
   source?: "live" | "conversation";
   /** Each line is spoken text, or a speaker key and its text. Key "ME" makes a typed line. */
-  lines?: (string | [speakerKey: string, text: string])[];
+  lines?: (string | Line)[];
   lineDurationMs?: number;
   /** The length of the session. No audio is sent, so the transcript shows it as a gap. */
   durationMs?: number;
@@ -59,4 +61,15 @@ export async function createTranscript(
   }));
   const body = { revision, saveId: randomUUID(), title, segments, speakers };
   return getData(api.http.PUT("/transcripts/{id}", { params, body }));
+}
+
+/** Saves a new revision of `transcript` with another title, as a second device would. */
+export async function renameOnAnotherDevice(
+  { api }: TestUser,
+  transcript: Schemas["Transcript"],
+  title: string,
+): Promise<void> {
+  const { id, revision, segments, speakers } = transcript;
+  const body = { revision, saveId: randomUUID(), title, segments, speakers };
+  await api.http.PUT("/transcripts/{id}", { params: { path: { id } }, body });
 }

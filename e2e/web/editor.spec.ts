@@ -2,22 +2,22 @@ import type { Page } from "@playwright/test";
 import { getData, type Schemas } from "@sayline/core/api";
 
 import { PHONE_CONTEXT } from "../support/devices";
+import { MEETING_LINES } from "../support/dialogues";
 import { signInOnPhone } from "../support/phone";
 import { editLine, getButton, getSegmentRow, openTranscript } from "../support/phoneEditor";
 import { getTranscript } from "../support/recordings";
-import { createTranscript } from "../support/transcripts";
+import { createTranscript, renameOnAnotherDevice } from "../support/transcripts";
 import { getSegmentFields, pressActionKey, saveEdits } from "./support/editor";
 import { expect, test as base } from "./support/fixtures";
 import { openPage, signInOnWeb } from "./support/session";
 
-const LINES = ["Welcome, Shivon. Sit down.", "Thank you.", "Shall we start, Shivon?"];
+const LINES = MEETING_LINES.map(([, text]) => text);
 
 /** Adds `transcript`, which is open in the editor when the test starts. */
 const test = base.extend<{ transcript: Schemas["Transcript"] }>({
   transcript: [
     async ({ page, user }, use) => {
-      const lines = LINES.map((text, index): [string, string] => [index === 1 ? "B" : "A", text]);
-      const transcript = await createTranscript(user, { title: "Meeting", lines });
+      const transcript = await createTranscript(user, { title: "Meeting", lines: MEETING_LINES });
       await signInOnWeb(page, user, `/library/${transcript.id}`);
       await expect(getSegmentFields(page)).toHaveCount(LINES.length);
       await use(transcript);
@@ -34,10 +34,15 @@ function getTexts(page: Page): Promise<string[]> {
 
 test("Enter splits at the cursor, and typing goes on in the new segment", async ({ page }) => {
   await page.keyboard.press("Alt+ArrowDown");
-  for (let count = 0; count < "Sit down.".length; count++) await page.keyboard.press("ArrowLeft");
-  await page.keyboard.type("\nDo ");
+  for (let count = 0; count < "Please sit down.".length; count++)
+    await page.keyboard.press("ArrowLeft");
+  await page.keyboard.type("\nNow. ");
 
-  expect(await getTexts(page)).toEqual(["Welcome, Shivon.", "Do Sit down.", ...LINES.slice(1)]);
+  expect(await getTexts(page)).toEqual([
+    "Welcome, Shivon.",
+    "Now. Please sit down.",
+    ...LINES.slice(1),
+  ]);
 });
 
 test("the merge shortcut joins two segments and leaves the cursor at the join", async ({
@@ -142,16 +147,72 @@ test("unsaved edits survive a reload", async ({ page }) => {
   await expect(page.getByText("1 unsaved change")).toBeVisible();
 });
 
+/** Types in the first line, and leaves the field, which stores the draft. */
+async function editFirstLine(page: Page, text: string): Promise<void> {
+  await getSegmentFields(page).first().fill(text);
+  await getSegmentFields(page).first().blur();
+  await expect(page.getByText("1 unsaved change")).toBeVisible();
+}
+
+async function openInNewTab(page: Page): Promise<Page> {
+  const tab = await page.context().newPage();
+  await tab.goto(page.url());
+  return tab;
+}
+
+test("two tabs keep their own unsaved edits through a reload", async ({ page }) => {
+  const secondTab = await openInNewTab(page);
+  await editFirstLine(page, "From the first tab.");
+  await editFirstLine(secondTab, "From the second tab.");
+
+  for (const [tab, text] of [
+    [page, "From the first tab."],
+    [secondTab, "From the second tab."],
+  ] as const) {
+    tab.on("dialog", (dialog) => void dialog.accept());
+    await tab.reload();
+    await expect(getSegmentFields(tab).first()).toHaveValue(text);
+  }
+});
+
+test("the unsaved edits of two closed tabs are both offered", async ({ page }) => {
+  const texts = ["From the first tab.", "From the second tab."];
+  const tabs = [await openInNewTab(page), await openInNewTab(page)];
+  for (const [index, tab] of tabs.entries()) await editFirstLine(tab, texts[index]!);
+  for (const tab of tabs) await tab.close();
+
+  await page.reload();
+  await expect(page.getByText("Another tab also left unsaved edits")).toBeVisible();
+  const savedText = await getSegmentFields(page).first().inputValue();
+  await saveEdits(page);
+  await page.reload();
+  const restoredText = await getSegmentFields(page).first().inputValue();
+
+  expect([savedText, restoredText].sort()).toEqual(texts);
+});
+
+test("a tab that reconnects leaves a closed tab's edits in place", async ({ page, context }) => {
+  const closedTab = await openInNewTab(page);
+  await editFirstLine(closedTab, "From the closed tab.");
+  await closedTab.close();
+  await context.setOffline(true);
+  const refetch = page.waitForResponse(/\/transcripts\/[\w-]+$/);
+  await context.setOffline(false);
+  await refetch;
+  await editFirstLine(page, "From the open tab.");
+
+  const newTab = await openInNewTab(page);
+  await expect(getSegmentFields(newTab).first()).toHaveValue("From the closed tab.");
+});
+
 test("Keep mine saves over another device's revision", async ({ page, user, transcript }) => {
-  const { id, revision, segments, speakers } = transcript;
   await getSegmentFields(page).first().fill("Mine.");
-  const body = { revision, saveId: crypto.randomUUID(), title: "Theirs", segments, speakers };
-  await user.api.http.PUT("/transcripts/{id}", { params: { path: { id } }, body });
+  await renameOnAnotherDevice(user, transcript, "Theirs");
   await page.getByRole("button", { name: "Save" }).click();
   await page.getByRole("button", { name: "Keep mine" }).click();
 
   await expect(page.getByText("All changes saved")).toBeVisible();
-  expect((await getTranscript(user, id)).segments[0]?.text).toBe("Mine.");
+  expect((await getTranscript(user, transcript.id)).segments[0]?.text).toBe("Mine.");
 });
 
 test("an edit in the browser makes the phone's stale save offer keep-mine or reload", async ({

@@ -15,7 +15,9 @@ import { SpeakersPanel } from "./SpeakersPanel";
 import { useLinkedSegment } from "./useLinkedSegment";
 import { WorkspaceContext, type SegmentListHandle } from "./workspace";
 
-export function Editor({ editor, isOffline }: { editor: TranscriptEditor; isOffline: boolean }) {
+export type EditorProps = { editor: TranscriptEditor; isOffline: boolean; hasMoreDrafts: boolean };
+
+export function Editor({ editor, isOffline, hasMoreDrafts }: EditorProps) {
   const transcript = useEditorState(editor, (state) => state.transcript);
   const playback = usePlayback(editor, createElementPlayer);
   const listRef = useRef<SegmentListHandle>(null);
@@ -26,7 +28,7 @@ export function Editor({ editor, isOffline }: { editor: TranscriptEditor; isOffl
     <WorkspaceContext value={workspace}>
       <div className={styles.editor} data-section={transcript.source} data-fills-viewport>
         <EditorHeader />
-        <EditorNotices isOffline={isOffline} />
+        <EditorNotices isOffline={isOffline} hasMoreDrafts={hasMoreDrafts} />
         <div className={styles.columns}>
           <div className={styles.sidebar}>
             {hasMedia(transcript) && <Player />}

@@ -3,7 +3,9 @@ import { EDITOR_MESSAGES, useEditorState } from "@sayline/core/editor";
 import { Banner } from "../ui/Banner";
 import { useWorkspace } from "./workspace";
 
-export function EditorNotices({ isOffline }: { isOffline: boolean }) {
+type Props = { isOffline: boolean; hasMoreDrafts: boolean };
+
+export function EditorNotices({ isOffline, hasMoreDrafts }: Props) {
   const { editor } = useWorkspace();
   const isEditable = useEditorState(editor, (state) => state.isEditable);
   const saveError = useEditorState(editor, (state) => state.saveError);
@@ -13,6 +15,7 @@ export function EditorNotices({ isOffline }: { isOffline: boolean }) {
     <>
       {!isEditable && <Banner tone="info" {...EDITOR_MESSAGES.recording} />}
       {isOffline && <Banner tone="warning" {...EDITOR_MESSAGES.offline} />}
+      {hasMoreDrafts && <Banner tone="info" {...EDITOR_MESSAGES.moreDrafts} />}
       {hasDraftWriteFailed && <Banner tone="danger" {...EDITOR_MESSAGES.draftWriteFailed} />}
       {saveError && (
         <Banner tone="danger" title="Your changes are not saved yet" message={saveError} />

@@ -1,5 +1,5 @@
 import { describeError, hasErrorCode } from "@sayline/core/api";
-import { useEditorState, useTranscriptEditor, type TranscriptEditor } from "@sayline/core/editor";
+import { useEditorState, useTranscriptEditor } from "@sayline/core/editor";
 import { useLocalUpload } from "@sayline/core/uploads";
 import { FaSearch } from "react-icons/fa";
 import { useNavigate, useParams } from "react-router";
@@ -11,7 +11,7 @@ import { LoadingState } from "../ui/LoadingState";
 import { Page } from "../ui/Page";
 import { Card } from "../ui/Section";
 import { JobCard } from "../upload/JobCard";
-import { Editor } from "./Editor";
+import { Editor, type EditorProps } from "./Editor";
 
 export function TranscriptPage() {
   const { transcriptId = "" } = useParams();
@@ -21,8 +21,9 @@ export function TranscriptPage() {
 }
 
 function TranscriptLoader({ transcriptId }: { transcriptId: string }) {
-  const { editor, error, isOffline, refetch } = useTranscriptEditor(transcriptId);
-  if (editor) return <LoadedTranscript editor={editor} isOffline={isOffline} />;
+  const { editor, error, isOffline, hasMoreDrafts, refetch } = useTranscriptEditor(transcriptId);
+  if (editor)
+    return <LoadedTranscript editor={editor} isOffline={isOffline} hasMoreDrafts={hasMoreDrafts} />;
 
   // A malformed ID in the address fails validation.
   const isMissing = hasErrorCode(error, "not_found") || hasErrorCode(error, "validation_error");
@@ -51,10 +52,10 @@ function TranscriptLoader({ transcriptId }: { transcriptId: string }) {
   );
 }
 
-function LoadedTranscript({ editor, isOffline }: { editor: TranscriptEditor; isOffline: boolean }) {
-  const { id, status } = useEditorState(editor, (state) => state.transcript);
+function LoadedTranscript(props: EditorProps) {
+  const { id, status } = useEditorState(props.editor, (state) => state.transcript);
   return status === "ready" || status === "recording" ? (
-    <Editor editor={editor} isOffline={isOffline} />
+    <Editor {...props} />
   ) : (
     <JobPage transcriptId={id} />
   );

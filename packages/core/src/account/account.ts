@@ -2,7 +2,7 @@ import { QueryClient } from "@tanstack/react-query";
 import { v4 as createUuid } from "uuid";
 
 import { type ApiClient, createApiClient, isTransientError, NetworkError } from "../api";
-import type { NetworkMonitor, PlatformServices } from "../platform";
+import type { NetworkMonitor, PlatformServices, Tabs } from "../platform";
 import { createUserStorage, type UserStorage } from "./userStorage";
 
 export type Credentials = { token: string; userId: string; email: string };
@@ -22,6 +22,7 @@ export type Account = {
   storage: UserStorage;
   settingsStorage: UserStorage;
   network: NetworkMonitor;
+  tabs: Tabs | undefined;
   deviceData: Set<DeviceData>;
   createId(): string;
 };
@@ -58,6 +59,7 @@ export function createAccount(
     storage: createUserStorage(platform.storage, userId),
     settingsStorage: createUserStorage(platform.settingsStorage, userId),
     network: platform.network,
+    tabs: platform.tabs,
     deviceData: new Set(),
     createId: () => createUuid({ random: platform.getRandomBytes(16) }),
   };

@@ -1,12 +1,14 @@
-import type { KeyValueStore } from "../platform";
-import { removeDraft, writeDraft } from "./drafts";
+import { type DraftDependencies, removeDraft, writeDraft } from "./drafts";
 import { type EditorStore, updateState } from "./state";
 
 /** A long transcript serializes to about 1 MB, which is too much to write on each keystroke. */
 export const DRAFT_WRITE_DELAY_MS = 700;
 
-/** Mirrors the store's unsaved edits to `storage`. Returns a function that writes a due draft now. */
-export function startDraftWriter(store: EditorStore, storage: KeyValueStore): () => Promise<void> {
+/** Mirrors the store's unsaved edits to storage. Returns a function that writes a due draft now. */
+export function startDraftWriter(
+  store: EditorStore,
+  dependencies: DraftDependencies,
+): () => Promise<void> {
   let timer: ReturnType<typeof setTimeout> | null = null;
 
   async function flushDraft(): Promise<void> {
@@ -18,8 +20,8 @@ export function startDraftWriter(store: EditorStore, storage: KeyValueStore): ()
     const draft = { baseRevision, unconfirmedSaveId, document: state.document };
     let hasDraftWriteFailed = false;
     try {
-      if (state.unsavedChangeCount === 0) await removeDraft(storage, transcript.id);
-      else await writeDraft(storage, transcript.id, draft);
+      if (state.unsavedChangeCount === 0) await removeDraft(dependencies, transcript.id);
+      else await writeDraft(dependencies, transcript.id, draft);
     } catch {
       hasDraftWriteFailed = true;
     }

@@ -27,6 +27,11 @@ export const EDITOR_MESSAGES = {
     title: "This device is out of space",
     message: "Your changes will be lost if Sayline closes. Save them now.",
   },
+  moreDrafts: {
+    title: "Another tab also left unsaved edits",
+    message:
+      "They are kept. Save or discard the ones shown here, then reload this page to see them.",
+  },
   emptySegment: "Empty. This line is removed when you save.",
   speakerRenameHint: "The name changes everywhere in this transcript.",
 } as const;

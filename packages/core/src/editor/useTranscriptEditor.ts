@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useId, useMemo, useState } from "react";
 
 import { useAccount, useDeviceData } from "../account";
 import { hasErrorCode } from "../api";
 import { type LoadedTranscript, storeSavedTranscript, useTranscript } from "../library";
-import { listDraftIds, readDraft, removeDraft } from "./drafts";
+import { listDraftIds, openDraft, removeAllDrafts } from "./drafts";
 import { createTranscriptEditor, type TranscriptEditor } from "./editor";
 
 const POLL_INTERVAL_MS = 3000;
@@ -15,6 +15,8 @@ export type TranscriptEditorHandle = {
   error: Error | null;
   /** The server is unreachable, so the editor holds the copy on the device. */
   isOffline: boolean;
+  /** A closed tab left a second draft, which the next visit shows. */
+  hasMoreDrafts: boolean;
   refetch: () => void;
 };
 
@@ -28,9 +30,13 @@ function getRefetchInterval({ transcript, isOffline }: LoadedTranscript): number
 export function useTranscriptEditor(transcriptId: string): TranscriptEditorHandle {
   const account = useAccount();
   const { data, error, refetch } = useTranscript(transcriptId, { getRefetchInterval });
+  // One read for each visit: a refetch could take over a closed tab's draft and never show it.
+  const visitId = useId();
   const draftQuery = useQuery({
-    queryKey: ["drafts", transcriptId],
-    queryFn: () => readDraft(account.storage, transcriptId),
+    queryKey: ["drafts", transcriptId, visitId],
+    queryFn: () => openDraft(account, transcriptId),
+    staleTime: "static",
+    gcTime: 0,
   });
   const transcript = data?.transcript;
   const isDeleted = hasErrorCode(error, "not_found");
@@ -38,10 +44,9 @@ export function useTranscriptEditor(transcriptId: string): TranscriptEditorHandl
   const [latestEditor, setLatestEditor] = useState<TranscriptEditor | null>(null);
   const isCurrent = latestEditor?.store.getState().transcript.id === transcriptId;
   const editor = isCurrent ? latestEditor : null;
-  // The cached query result is from an earlier visit, so wait for this visit's read of the draft.
-  if (!editor && transcript && draftQuery.isFetchedAfterMount) {
+  if (!editor && transcript && draftQuery.isFetched) {
     setLatestEditor(
-      createTranscriptEditor(transcript, draftQuery.data ?? null, {
+      createTranscriptEditor(transcript, draftQuery.data?.draft ?? null, {
         ...account,
         onServerUpdate: (updated) => void storeSavedTranscript(account, updated),
       }),
@@ -53,13 +58,14 @@ export function useTranscriptEditor(transcriptId: string): TranscriptEditorHandl
   }, [editor, transcript]);
   useEffect(() => () => void editor?.flushDraft(), [editor]);
   useEffect(() => {
-    if (isDeleted) void removeDraft(account.storage, transcriptId);
+    if (isDeleted) void removeAllDrafts(account.storage, transcriptId);
   }, [account.storage, isDeleted, transcriptId]);
 
   return {
     editor: isDeleted ? null : editor,
     error,
     isOffline: data?.isOffline ?? false,
+    hasMoreDrafts: draftQuery.data?.hasMoreDrafts ?? false,
     refetch: () => void refetch(),
   };
 }

@@ -7,7 +7,7 @@ import {
 
 import { type Account, useAccount } from "../account";
 import { getData, hasErrorCode, isTransientError } from "../api";
-import { removeDraft } from "../editor/drafts";
+import { removeAllDrafts } from "../editor/drafts";
 import type { KeyValueStore } from "../platform";
 import {
   cacheTranscript,
@@ -25,7 +25,7 @@ export type LoadedTranscript = {
 };
 
 async function removeDeviceCopies(storage: KeyValueStore, id: string): Promise<void> {
-  await Promise.all([removeCachedTranscript(storage, id), removeDraft(storage, id)]);
+  await Promise.all([removeCachedTranscript(storage, id), removeAllDrafts(storage, id)]);
 }
 
 export async function loadTranscript(

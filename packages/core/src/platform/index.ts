@@ -1,3 +1,3 @@
 export type { NetworkMonitor } from "./network";
-export type { CredentialStore, PlatformServices, SignOutChannel } from "./platform";
+export type { CredentialStore, PlatformServices, SignOutChannel, Tabs } from "./platform";
 export { type KeyValueStore, readStoredValue, readStoredValues, writeStoredValue } from "./storage";

@@ -10,6 +10,13 @@ export type SignOutChannel = {
   subscribe(listener: (userId: string) => void): void;
 };
 
+/** The browser tabs that share this device's storage. */
+export type Tabs = {
+  /** New for each page load. */
+  currentId: string;
+  listOpenIds(): Promise<readonly string[]>;
+};
+
 /** What every client hands to core. */
 export type PlatformServices = {
   apiUrl: string;
@@ -23,5 +30,7 @@ export type PlatformServices = {
   network: NetworkMonitor;
   /** Absent where the app runs as a single process. */
   signOutChannel?: SignOutChannel;
+  /** Absent where the app runs as a single process. */
+  tabs?: Tabs;
   getRandomBytes(byteCount: number): Uint8Array;
 };

@@ -6,7 +6,7 @@ import {
   createTestAccount,
   createTestTranscript,
 } from "../../testing";
-import { readDraft } from "../drafts";
+import { openDraft } from "../drafts";
 import { createTranscriptEditor } from "../editor";
 
 /** Opens an editor on a server that checks `revision` and `saveId` as the API does. */
@@ -53,14 +53,27 @@ export function createEditorHarness(overrides: Partial<Transcript> = {}) {
   });
   const dependencies = { ...account, onServerUpdate: () => undefined };
 
+  const openTabIds = new Set<string>();
+
+  /** Opens the editor in a new browser tab on the same storage. */
+  async function openTab() {
+    const tabs = { currentId: account.createId(), listOpenIds: async () => [...openTabIds] };
+    openTabIds.add(tabs.currentId);
+    const tabDependencies = { ...dependencies, tabs };
+    const { draft, hasMoreDrafts } = await openDraft(tabDependencies, "t1");
+    const editor = createTranscriptEditor(server.transcript, draft, tabDependencies);
+    return { editor, hasMoreDrafts, close: () => openTabIds.delete(tabs.currentId) };
+  }
+
   return {
+    openTab,
     server,
     account,
     editor: createTranscriptEditor(server.transcript, null, dependencies),
     reopenEditor: async () =>
       createTranscriptEditor(
         server.transcript,
-        await readDraft(account.storage, "t1"),
+        (await openDraft(account, "t1")).draft,
         dependencies,
       ),
     saveOnAnotherDevice(changes: Partial<Transcript>): void {
