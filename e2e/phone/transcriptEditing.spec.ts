@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import type { Page } from "@playwright/test";
 import { getData, type Schemas } from "@sayline/core/api";
 
+import { MEETING_LINES } from "../support/dialogues";
 import { expect, test as base } from "../support/fixtures";
 import { signInOnPhone } from "../support/phone";
 import {
@@ -16,7 +16,7 @@ import {
   renameSpeaker,
 } from "../support/phoneEditor";
 import { getTranscript, listTranscripts } from "../support/recordings";
-import { createTranscript } from "../support/transcripts";
+import { createTranscript, renameOnAnotherDevice } from "../support/transcripts";
 import type { TestUser } from "../support/users";
 
 const TITLE = "Café meeting";
@@ -25,14 +25,7 @@ const TITLE = "Café meeting";
 const test = base.extend<{ transcript: Schemas["Transcript"] }>({
   transcript: [
     async ({ page, user }, use) => {
-      const transcript = await createTranscript(user, {
-        title: TITLE,
-        lines: [
-          ["A", "Welcome, Shivon. Please sit down."],
-          ["B", "Thank you."],
-          ["A", "Shall we start, Shivon?"],
-        ],
-      });
+      const transcript = await createTranscript(user, { title: TITLE, lines: MEETING_LINES });
       await signInOnPhone(page, user);
       await openTranscript(page, TITLE);
       await use(transcript);
@@ -48,12 +41,6 @@ async function saveChanges(page: Page): Promise<void> {
 
 async function getSavedTexts(user: TestUser, id: string): Promise<string[]> {
   return (await getTranscript(user, id)).segments.map(({ text }) => text);
-}
-
-async function renameOnAnotherDevice(user: TestUser, transcript: Schemas["Transcript"]) {
-  const { id, revision, segments, speakers } = transcript;
-  const body = { revision, saveId: randomUUID(), title: "Renamed elsewhere", segments, speakers };
-  await user.api.http.PUT("/transcripts/{id}", { params: { path: { id } }, body });
 }
 
 test("acceptance check 9: an edit and a renamed speaker are saved as one revision", async ({
@@ -124,7 +111,7 @@ test("leaving with unsaved changes prompts, and Discard drops them", async ({ pa
 
 test("Keep mine saves over a newer revision", async ({ page, user, transcript }) => {
   await editLine(page, "00:04", "Mine.");
-  await renameOnAnotherDevice(user, transcript);
+  await renameOnAnotherDevice(user, transcript, "Renamed elsewhere");
   await getButton(page, "Save").click();
   await getButton(page, "Keep mine").click();
 
@@ -137,7 +124,7 @@ test("Reload shows the newer revision in place of the edits", async ({
   transcript,
 }) => {
   await editLine(page, "00:04", "Mine.");
-  await renameOnAnotherDevice(user, transcript);
+  await renameOnAnotherDevice(user, transcript, "Renamed elsewhere");
   await getButton(page, "Save").click();
   await getButton(page, "Reload").click();
 

@@ -16,12 +16,12 @@ import {
 } from "../support/phoneEditor";
 import { createRecording, uploadRecording } from "../support/recordings";
 import { doubleTextSize, PHONE_SCREENSHOT_CONTEXT, saveScreenshot } from "../support/screenshots";
-import { createTranscript } from "../support/transcripts";
+import { createTranscript, type Line, renameOnAnotherDevice } from "../support/transcripts";
 
 test.use(PHONE_SCREENSHOT_CONTEXT);
 
 const TRANSCRIPT_URL = /\/transcripts\/[\w-]+$/;
-const PHARMACY_LINES: [string, string][] = [
+const PHARMACY_LINES: Line[] = [
   ["A", "Good morning. How can I help you?"],
   ["ME", "I am here to collect a prescription."],
   ["A", "Take one tablet a day with food, and finish the whole pack."],
@@ -105,13 +105,13 @@ test("video transcript", async ({ page, user }) => {
 });
 
 test("text-only transcript and saving", async ({ page, user }) => {
-  const { id, revision, title, segments, speakers } = await createTranscript(user, {
+  const transcript = await createTranscript(user, {
     title: "Pharmacy",
     source: "conversation",
     lines: PHARMACY_LINES,
   });
   await signInOnPhone(page, user);
-  await openTranscript(page, title);
+  await openTranscript(page, transcript.title);
   await expect(getSegmentRow(page, "Thank you.")).toBeVisible();
   await capture(page, "no-media");
 
@@ -125,8 +125,7 @@ test("text-only transcript and saving", async ({ page, user }) => {
   await capture(page, "save-failed");
   await page.unroute(TRANSCRIPT_URL);
 
-  const body = { revision, saveId: randomUUID(), title, segments, speakers };
-  await user.api.http.PUT("/transcripts/{id}", { params: { path: { id } }, body });
+  await renameOnAnotherDevice(user, transcript, "Prescription");
   await getButton(page, "Save").click();
   await expect(getButton(page, "Keep mine")).toBeVisible();
   await capture(page, "conflict");
