@@ -1,3 +1,5 @@
+import { getData } from "@sayline/core/api";
+
 import { expect, test } from "./LiveScreen";
 import { getReplyStatus, getTextBox, speakReply } from "./replies";
 
@@ -28,6 +30,25 @@ test("acceptance check 10: a reply is spoken, added as Me and not captioned", as
   });
 });
 
+test("with Save audio on, the recording has a player and counts against the quota", async ({
+  page,
+  live,
+  user,
+}) => {
+  await live.enableSaveAudio();
+  await live.start();
+  await speakReply(page, "Thank you");
+  await expect(getReplyStatus(page)).toContainText("Your reply was spoken");
+  await live.stopAndSave();
+
+  await expect(live.getButton("Play")).toBeVisible();
+  expect(await live.waitForSavedTranscript()).toMatchObject({
+    mediaPath: expect.any(String),
+    uncoveredRanges: [],
+  });
+  expect((await getData(user.api.http.GET("/account"))).storageUsedBytes).toBeGreaterThan(0);
+});
+
 test("Speak is disabled for empty text and beyond 500 characters", async ({ page, live }) => {
   await getTextBox(page).fill("  ");
   await expect(live.getButton("Speak")).toBeDisabled();
@@ -51,7 +72,7 @@ test("a reply can be stopped and repeated without a second line", async ({ page,
 
 test("a finished reply says to check the volume", async ({ page }) => {
   await speakReply(page, "Yes");
-  await expect(getReplyStatus(page)).toContainText("Not heard? Turn the volume up.");
+  await expect(getReplyStatus(page)).toContainText("Check that the volume is up.");
 });
 
 test("replies made offline are saved in order after the app is killed", async ({

@@ -8,9 +8,14 @@ import { useServices } from "@/services/ServicesContext";
 
 export function MicrophoneDenied({ section }: { section: SectionName }): ReactElement {
   const { microphonePermission } = useServices().live;
-  const { title, detail, action } = LIVE_TEXT.microphoneDenied;
+  const { title, detail, conversationDetail, action } = LIVE_TEXT.microphoneDenied;
   return (
-    <StateView icon="microphone-slash" section={section} title={title} message={detail}>
+    <StateView
+      icon="microphone-slash"
+      section={section}
+      title={title}
+      message={section === "conversation" ? conversationDetail : detail}
+    >
       <Button
         label={action}
         variant="outline"

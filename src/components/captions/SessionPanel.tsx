@@ -5,13 +5,26 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { usePalette } from "@/hooks/usePalette";
+
 import { useIsLandscape } from "./layout";
 
-type Props = { backgroundColor: string; children: ReactNode };
+type Props = {
+  backgroundColor: string;
+  /** The screen above then has the app's colours instead of the caption colours. */
+  isMicrophoneDenied: boolean;
+  children: ReactNode;
+};
 
 /** The controls below the captions, or beside them in landscape. It scrolls rather than cover them. */
-export function SessionPanel({ backgroundColor, children }: Props): ReactElement {
-  const { divider } = useCaptionStyle().colors;
+export function SessionPanel({
+  backgroundColor,
+  isMicrophoneDenied,
+  children,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const { colors } = useCaptionStyle();
+  const { divider } = isMicrophoneDenied ? palette : colors;
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isLandscape = useIsLandscape();

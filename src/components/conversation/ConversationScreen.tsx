@@ -75,7 +75,7 @@ export function ConversationScreen(): ReactElement {
   };
 
   const controls = (
-    <SessionPanel backgroundColor={canvas}>
+    <SessionPanel backgroundColor={canvas} isMicrophoneDenied={isDenied && isIdle}>
       {reply && (
         <ReplyStatus
           reply={reply}

@@ -18,7 +18,7 @@ const ICONS: Record<Exclude<Reply["status"], "preparing">, IconName> = {
 };
 
 /** No Expo module reports the output volume, so playback that ends normally may have been silent. */
-const VOLUME_HINT = "Not heard? Turn the volume up.";
+const VOLUME_HINT = "Check that the volume is up.";
 
 type Props = { reply: Reply; onStop: () => void; onRepeat: () => void };
 
@@ -52,7 +52,11 @@ export function ReplyStatus({ reply: { status, label }, onStop, onRepeat }: Prop
           {label}
         </AppText>
         {status === "finished" && (
-          <AppText variant="detail" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
+          <AppText
+            variant="detail"
+            style={styles.hint}
+            maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+          >
             {VOLUME_HINT}
           </AppText>
         )}
@@ -83,6 +87,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingVertical: spacing.xs },
   label: { fontSize: 15 },
+  hint: { fontSize: 13, lineHeight: 16 },
   action: {
     flexDirection: "row",
     alignItems: "center",

@@ -44,6 +44,7 @@ function VoiceList(): ReactElement {
               ]}
             />
             <OptionRow
+              section="conversation"
               title={voice.label}
               description={isPlaying ? "Playing a sample" : voice.detail}
               isSelected={voice.id === picker.selectedVoice?.id}

@@ -49,7 +49,7 @@ export function LiveCaptionsScreen(): ReactElement {
         <SessionLayout
           controls={
             isIdle ? (
-              <StartPanel canStart={permission === "granted"} />
+              <StartPanel canStart={permission === "granted"} isDenied={isDenied} />
             ) : (
               <ControlBar onOpenStyle={openStyle} />
             )

@@ -8,13 +8,15 @@ import { Button } from "@/components/ui/Button";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { usePalette } from "@/hooks/usePalette";
 
-export function StartPanel({ canStart }: { canStart: boolean }): ReactElement {
+type Props = { canStart: boolean; isDenied: boolean };
+
+export function StartPanel({ canStart, isDenied }: Props): ReactElement {
   const { surface } = usePalette();
   const { start } = useLiveActions();
   const saveAudio = useSaveAudioConsent();
 
   return (
-    <SessionPanel backgroundColor={surface}>
+    <SessionPanel backgroundColor={surface} isMicrophoneDenied={isDenied}>
       <SwitchRow
         title={LIVE_TEXT.saveAudio.label}
         description={LIVE_TEXT.saveAudio.detail}

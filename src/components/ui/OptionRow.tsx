@@ -1,3 +1,4 @@
+import type { SectionName } from "@sayline/core/design";
 import type { ReactElement } from "react";
 
 import { usePalette } from "@/hooks/usePalette";
@@ -5,10 +6,10 @@ import { usePalette } from "@/hooks/usePalette";
 import { Icon } from "./Icon";
 import { Row, type RowProps } from "./Row";
 
-type Props = Omit<RowProps, "accessory" | "value"> & { isSelected: boolean };
+type Props = Omit<RowProps, "accessory" | "value"> & { isSelected: boolean; section?: SectionName };
 
 /** One choice of a single-choice list. */
-export function OptionRow({ isSelected, ...props }: Props): ReactElement {
+export function OptionRow({ isSelected, section = "live", ...props }: Props): ReactElement {
   const palette = usePalette();
   return (
     <Row
@@ -18,7 +19,7 @@ export function OptionRow({ isSelected, ...props }: Props): ReactElement {
         <Icon
           name={isSelected ? "check-circle" : "circle"}
           isOutline={!isSelected}
-          color={isSelected ? palette.live.accent : palette.outline}
+          color={isSelected ? palette[section].accent : palette.outline}
           size={22}
         />
       }

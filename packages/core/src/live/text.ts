@@ -18,8 +18,9 @@ export const LIVE_TEXT = {
     title: "The microphone is off",
     detail:
       "Sayline needs the microphone to turn speech into captions. You can allow it in your phone's settings.",
-    sessionDetail:
-      "Your replies are saved, but there are no captions. Allow it in your phone's settings.",
+    conversationDetail:
+      "Allow it in your phone's settings to get captions. You can still type replies, which are spoken and saved.",
+    sessionDetail: "Replies are saved. For captions, allow it in your phone's settings.",
     action: "Open settings",
   },
   saveAudio: { label: "Save audio", detail: "Keep a recording with the captions" },
