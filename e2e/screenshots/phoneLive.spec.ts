@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { getData } from "@sayline/core/api";
 
 import { expect, test as base } from "../phone/live/LiveScreen";
+import { getReplyStatus, getTextBox, speakReply } from "../phone/live/replies";
 import { ScriptedSocket } from "../support/live/scriptedSocket";
 import { LANDSCAPE_PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from "../support/devices";
 import { doubleTextSize, PHONE_SCREENSHOT_CONTEXT, saveScreenshot } from "../support/screenshots";
@@ -146,6 +147,42 @@ test("live captions offline, in high contrast", async ({ context, live, socket, 
   await save("live-saved-offline");
 });
 
+test("live captions that cannot start", async ({ context, live, socket, save }) => {
+  await live.open();
+  await live.setMicrophoneMode("unavailable");
+  await live.getButton("Start").click();
+  await expect(live.alerts).toContainText("could not start");
+  await save("live-start-failed");
+
+  await live.setMicrophoneMode("normal");
+  await live.enableSaveAudio();
+  socket.isResponding = false;
+  await context.setOffline(true);
+  await live.getButton("Start").click();
+  await expect(live.status).toContainText(/Recording · 00:0[2-9]/);
+  await save("live-start-offline");
+});
+
+test("missed words being filled in", async ({ page, context, live, socket, save }) => {
+  await live.open();
+  await live.enableSaveAudio();
+  await live.start();
+  socket.sendFinal("The results came back this morning, and everything looks normal.", "A");
+  socket.sendFinal("That is a relief. Should I keep taking the tablets?", "B");
+  await expect(live.finals).toHaveCount(2);
+  socket.isResponding = false;
+  await context.setOffline(true);
+  await expect(live.status).toContainText(/00:0[7-9]/);
+
+  await page.route(/\/backfill/, () => undefined);
+  socket.isResponding = true;
+  await context.setOffline(false);
+  await expect(page.getByTestId("gap-marker")).toContainText("Filling in");
+  await page.waitForTimeout(1000);
+  socket.sendFinal("We will check again in about six weeks.", "A");
+  await save("live-filling-in");
+});
+
 test("live captions on other screens", async ({ page, live, socket, save }) => {
   await live.open();
   await live.start();
@@ -163,8 +200,8 @@ test("live captions on other screens", async ({ page, live, socket, save }) => {
 });
 
 test("a conversation", async ({ page, live, socket, save }) => {
-  const textBox = page.getByRole("textbox", { name: "Your reply" });
-  const replyStatus = page.getByTestId("reply-status");
+  const textBox = getTextBox(page);
+  const replyStatus = getReplyStatus(page);
   await live.open("Conversation");
   await save("conversation-idle");
   await live.start();
@@ -222,10 +259,34 @@ test("conversation failures", async ({ page, context, live, socket, save }) => {
   await expect(live.finals).toBeVisible();
   socket.isResponding = false;
   await context.setOffline(true);
-  await page.getByRole("textbox", { name: "Your reply" }).fill("To the main station, please.");
-  await live.getButton("Speak").click();
+  await speakReply(page, "To the main station, please.");
   await expect(page.getByTestId("large-text")).toBeVisible();
   await save("conversation-speech-failed");
   await live.getButton("Close").click();
   await save("conversation-offline");
+});
+
+test("a conversation with the microphone denied", async ({ page, live, save }) => {
+  await live.signIn();
+  await live.setPermissionDenied(true);
+  await live.navigateTo("Conversation");
+  await speakReply(page, "I am deaf. Could you write that down?");
+  await expect(getReplyStatus(page)).toContainText("was spoken");
+  await save("conversation-without-microphone");
+});
+
+test("a reply that is stopped or slow", async ({ page, live, socket, save }) => {
+  await live.open("Conversation");
+  await live.start();
+  socket.sendFinal("Which day suits you best?");
+  await speakReply(page, "Thursday afternoon would be best for me, if the doctor is free then.");
+  await expect(getReplyStatus(page)).toContainText("Speaking");
+  await live.getButton("Stop voice").click();
+  await save("conversation-stopped");
+
+  await page.route("**/tts", () => undefined);
+  await speakReply(page, "Or Friday morning.");
+  await save("conversation-preparing");
+  await expect(page.getByTestId("large-text")).toBeVisible();
+  await save("conversation-speech-timeout");
 });

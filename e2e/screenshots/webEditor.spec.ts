@@ -1,4 +1,5 @@
 import { WEB_CONTEXT } from "../support/devices";
+import { MEETING_LINES } from "../support/dialogues";
 import { expect, test } from "../support/fixtures";
 import { createRecording, INTERVIEW_TURNS, uploadRecording } from "../support/recordings";
 import { saveScreenshot } from "../support/screenshots";
@@ -112,4 +113,20 @@ test("editor without captions", async ({ page, user }) => {
   await page.reload();
   await expect(page.getByText("not in your library")).toBeVisible();
   await saveScreenshot(page, "web/editor-not-found");
+});
+
+test("editor with the drafts of two closed tabs", async ({ page, context, user }) => {
+  const { id } = await createTranscript(user, { title: "Meeting", lines: MEETING_LINES });
+  await signInOnWeb(page, user, `/library/${id}`);
+  await expect(getSegmentFields(page)).toHaveCount(MEETING_LINES.length);
+  const tabs = [await context.newPage(), await context.newPage()];
+  for (const [index, tab] of tabs.entries()) {
+    await tab.goto(page.url());
+    await getSegmentFields(tab).nth(index).pressSequentially("Good morning. ");
+    await getSegmentFields(tab).nth(index).blur();
+  }
+  for (const tab of tabs) await tab.close();
+  await page.reload();
+  await expect(page.getByText("Another tab also left unsaved edits")).toBeVisible();
+  await saveScreenshot(page, "web/editor-more-drafts");
 });

@@ -3,6 +3,7 @@ import { WEB_CONTEXT } from "../support/devices";
 import { saveScreenshot } from "../support/screenshots";
 import type { CaptionsPage } from "../web/live/CaptionsPage";
 import { expect, test } from "../web/live/fixtures";
+import { muteMicrophone, trackMicrophones } from "../web/live/microphoneFaults";
 import { openSharedTab, shareWithoutAudio } from "../web/live/sharedTab";
 import { saveVariants } from "../web/support/variants";
 
@@ -148,4 +149,18 @@ test("a tab that is no longer shared", async ({ launchCaptions }) => {
   await tab.close();
   await expect(captions.page.getByText(/^No sound/)).toBeVisible();
   await saveScreenshot(captions.page, "web/live-tab-ended");
+});
+
+test("a dead microphone beside a shared tab", async ({ launchCaptions }) => {
+  const captions = await launchCaptions();
+  const socket = await ScriptedSocket.attach(captions.page);
+  await trackMicrophones(captions.page);
+  await captions.open();
+  await openSharedTab(captions.page);
+  await captions.chooseSource("Tab and microphone");
+  await captions.start();
+  await sendVisit(captions, socket);
+  await muteMicrophone(captions.page);
+  await expect(captions.page.getByText("No microphone signal")).toBeVisible();
+  await saveScreenshot(captions.page, "web/live-microphone-lost");
 });

@@ -6,6 +6,7 @@ import type { Schemas } from "@sayline/core/api";
 const SAMPLES_PER_MS = 16;
 const HEADER_BYTES = 4;
 const PROGRESS_INTERVAL_MS = 500;
+const PROGRESS_TIMER_MS = 1000;
 
 /** Answers `/live` in place of the server, for views that need many captions or an exact state. */
 export class ScriptedSocket {
@@ -20,6 +21,9 @@ export class ScriptedSocket {
   static async attach(page: Page): Promise<ScriptedSocket> {
     const socket = new ScriptedSocket();
     await page.routeWebSocket(/\/live$/, (route) => socket.accept(route));
+    // The server reports progress also while it receives no audio.
+    const timer = setInterval(() => socket.sendProgress(), PROGRESS_TIMER_MS);
+    page.on("close", () => clearInterval(timer));
     return socket;
   }
 
@@ -62,8 +66,12 @@ export class ScriptedSocket {
       this.receivedMs = Math.floor(endSample / SAMPLES_PER_MS);
       if (this.receivedMs - reportedMs < PROGRESS_INTERVAL_MS) return;
       reportedMs = this.receivedMs;
-      const { receivedMs, lagMs, isSavingAudio } = this;
-      this.send({ type: "progress", receivedMs, processedMs: receivedMs - lagMs, isSavingAudio });
+      this.sendProgress();
     });
+  }
+
+  private sendProgress(): void {
+    const { receivedMs, lagMs, isSavingAudio } = this;
+    this.send({ type: "progress", receivedMs, processedMs: receivedMs - lagMs, isSavingAudio });
   }
 }
