@@ -6,10 +6,10 @@ from dataclasses import dataclass, field
 from operator import attrgetter
 
 import numpy as np
-from scipy.special import log_softmax
 
+from sayline.speech.graph_builder import Tensor
 from sayline.speech.moonshine.biasing import BiasState, VocabularyBias
-from sayline.speech.moonshine.model import Decoder, Tensor
+from sayline.speech.moonshine.model import Decoder
 from sayline.speech.moonshine.tokenizer import END_TOKEN, START_TOKEN
 
 BEAM_WIDTH = 4
@@ -43,11 +43,11 @@ def search_beam(decoder: Decoder, bias: VocabularyBias) -> Hypothesis:
     """Return the best complete hypothesis, or an incomplete one if none ends within the limit."""
     beam = [Hypothesis()]
     completed: list[Hypothesis] = []
-    logits = decoder.feed_prefix([START_TOKEN])
+    log_probabilities = decoder.feed_prefix([START_TOKEN])
     for _ in range(decoder.token_limit):
         candidates = [
             child
-            for row, scores in enumerate(log_softmax(logits, axis=1))
+            for row, scores in enumerate(log_probabilities)
             for child in _extend_hypothesis(beam[row], row, scores, bias)
         ]
         candidates.sort(key=attrgetter("score"), reverse=True)
@@ -57,7 +57,7 @@ def search_beam(decoder: Decoder, bias: VocabularyBias) -> Hypothesis:
         if not beam:
             break
         decoder.select_rows([hypothesis.parent_row for hypothesis in beam])
-        logits = decoder.feed_tokens([hypothesis.tokens[-1] for hypothesis in beam])
+        log_probabilities = decoder.feed_tokens([hypothesis.tokens[-1] for hypothesis in beam])
     return max(completed or beam, key=attrgetter("score"))
 
 

@@ -1,8 +1,7 @@
 """Greedy search that reuses the previous decode of a growing clip."""
 
+import math
 from collections.abc import Sequence
-
-from scipy.special import softmax
 
 from sayline.speech.moonshine.loops import collapse_loop
 from sayline.speech.moonshine.model import Decoder
@@ -16,18 +15,18 @@ def search_from_draft(
 
     Return the tokens and their probabilities; a forced token has probability 1.
     """
-    draft_logits = decoder.feed_prefix([START_TOKEN, *draft])
+    draft_scores = decoder.feed_prefix([START_TOKEN, *draft], start_index=forced_count)
     tokens, probabilities = list(draft[:forced_count]), [1.0] * forced_count
-    logits = draft_logits[forced_count]
-    while (token := int(logits.argmax())) != END_TOKEN:
+    scores = draft_scores[0]
+    while (token := int(scores.argmax())) != END_TOKEN:
         tokens.append(token)
-        probabilities.append(float(softmax(logits)[token]))
+        probabilities.append(math.exp(scores[token]))
         if len(tokens) >= decoder.token_limit:
             token_count = len(collapse_loop(tokens))
             return tokens[:token_count], probabilities[:token_count]
         if tokens == list(draft[: len(tokens)]):
-            logits = draft_logits[len(tokens)]
+            scores = draft_scores[len(tokens) - forced_count]
         else:
-            decoder.truncate_cache(len(tokens))
-            logits = decoder.feed_tokens([token])[0]
+            decoder.truncate_rows(len(tokens))
+            scores = decoder.feed_tokens([token])[0]
     return tokens, probabilities

@@ -1,6 +1,7 @@
-"""The encoder and decoder graphs."""
+"""Runs the encoder and decoder graphs."""
 
 from collections.abc import Sequence
+from math import prod
 from pathlib import Path
 
 import numpy as np
@@ -8,87 +9,87 @@ import onnxruntime
 from numpy.typing import NDArray
 
 from sayline.speech.audio import SAMPLE_RATE, Samples
+from sayline.speech.graph_builder import Tensor
 from sayline.speech.inference import create_inference_session
+from sayline.speech.moonshine.decoder_graph import (
+    CROSS_CACHE_NAMES,
+    SELF_CACHE_NAMES,
+    build_decoder_graph,
+)
+from sayline.speech.moonshine.encoder_graph import (
+    CONVOLUTION_STRIDES,
+    INPUT_NAME,
+    build_encoder_graph,
+)
+from sayline.speech.moonshine.layers import HEAD_COUNT, HEAD_SIZE
 from sayline.speech.moonshine.tokenizer import read_token_table
+from sayline.speech.moonshine.weights import Weights
 
-SAMPLES_PER_ENCODER_FRAME = 384
+FRAME_SECONDS = prod(CONVOLUTION_STRIDES.values()) / SAMPLE_RATE
 MAX_TOKENS_PER_SECOND = 10
 EXTRA_TOKEN_COUNT = 4
-LAYER_COUNT = 6
-EMPTY_CACHE = np.zeros((1, 8, 0, 36), np.float32)
-SELF_CACHE_NAMES = [f"{n}.decoder.{kind}" for n in range(LAYER_COUNT) for kind in ("key", "value")]
-CROSS_CACHE_NAMES = [name.replace("decoder", "encoder") for name in SELF_CACHE_NAMES]
-
-Tensor = NDArray[np.float32]
+EMPTY_CACHE = np.zeros((1, HEAD_COUNT, 0, HEAD_SIZE), np.float32)
+MASKED_SCORE = np.float32(-1e9)
 
 
 class MoonshineModel:
     def __init__(self, directory: Path) -> None:
-        self._encoder = create_inference_session(directory / "encoder_model.ort")
-        self._decoder = create_inference_session(directory / "decoder_model_merged.ort")
+        encoder_weights = Weights(directory / "encoder_model.ort")
+        decoder_weights = Weights(directory / "decoder_model_merged.ort", "/model/decoder")
+        encoder_graph = build_encoder_graph(encoder_weights, decoder_weights)
+        self._encoder = create_inference_session(encoder_graph)
+        self._decoder = create_inference_session(build_decoder_graph(decoder_weights))
         self.token_table = read_token_table(directory / "tokenizer.bin")
         self.token_ids = {piece: token for token, piece in enumerate(self.token_table)}
 
     def encode_clip(self, clip: Samples) -> "Decoder":
         """Run the encoder, which needs at least 895 samples, and return a decoder for `clip`."""
-        inputs = {"input_values": clip[None], "attention_mask": np.ones((1, len(clip)), np.int64)}
-        return Decoder(self._decoder, self._encoder.run(None, inputs)[0][0])
+        return Decoder(self._decoder, self._encoder.run(None, {INPUT_NAME: clip[None, None]}))
 
 
 class Decoder:
-    """The attention caches for a batch of hypotheses of one clip, one per row.
+    """The hypotheses of one clip, one per row.
 
-    The graph broadcasts the clip's cross-attention cache to all rows, so four rows cost about a
-    quarter more than one.
+    The tokens of all rows are appended to one cache, and a mask says which of them each row
+    consists of. Rows therefore share their prefixes, and no operation on rows copies the cache.
     """
 
-    def __init__(self, session: onnxruntime.InferenceSession, encoding: Tensor) -> None:
+    def __init__(self, session: onnxruntime.InferenceSession, encoding: Sequence[Tensor]) -> None:
         self._session = session
-        self._encoding = encoding
-        # The graph takes the mask in samples, not in encoder frames.
-        self._mask = np.ones((1, len(encoding) * SAMPLES_PER_ENCODER_FRAME), np.int64)
-        self._cache = dict.fromkeys(SELF_CACHE_NAMES + CROSS_CACHE_NAMES, EMPTY_CACHE)
+        self._caches = dict(zip(CROSS_CACHE_NAMES, encoding, strict=True))
+        self._caches |= dict.fromkeys(SELF_CACHE_NAMES, EMPTY_CACHE)
+        self._row_masks = np.zeros((1, 0), np.bool_)
+        duration = encoding[0].shape[2] * FRAME_SECONDS
+        self.token_limit = int(duration * MAX_TOKENS_PER_SECOND) + EXTRA_TOKEN_COUNT
 
-    @property
-    def token_limit(self) -> int:
-        duration = len(self._encoding) * SAMPLES_PER_ENCODER_FRAME / SAMPLE_RATE
-        return int(duration * MAX_TOKENS_PER_SECOND) + EXTRA_TOKEN_COUNT
-
-    def feed_prefix(self, tokens: Sequence[int]) -> Tensor:
-        """Feed `tokens` to a single row and return logits of shape (position, token)."""
-        logits: Tensor = self._run_graph(
-            [tokens], SELF_CACHE_NAMES + CROSS_CACHE_NAMES, use_cache=False
-        )[0]
-        return logits
+    def feed_prefix(self, tokens: Sequence[int], start_index: int = 0) -> Tensor:
+        """Start a single row. Return log probabilities after each of `tokens[start_index:]`."""
+        masks = np.tri(len(tokens), dtype=np.bool_)
+        self._row_masks = masks[-1:]
+        return self._run_graph(tokens, masks, start_index)
 
     def feed_tokens(self, tokens: Sequence[int]) -> Tensor:
-        """Feed one token to each row and return logits of shape (row, token)."""
-        return self._run_graph([[token] for token in tokens], SELF_CACHE_NAMES, use_cache=True)[
-            :, 0
-        ]
+        """Append one token to each row and return log probabilities of shape (row, token)."""
+        self._row_masks = np.hstack([self._row_masks, np.eye(len(tokens), dtype=np.bool_)])
+        return self._run_graph(tokens, self._row_masks, 0)
 
     def select_rows(self, rows: Sequence[int]) -> None:
         """Drop, reorder or repeat rows."""
-        for name in SELF_CACHE_NAMES:
-            self._cache[name] = self._cache[name][rows]
+        self._row_masks = self._row_masks[rows]
 
-    def truncate_cache(self, token_count: int) -> None:
-        """Discard all but the first `token_count` tokens fed."""
-        for name in SELF_CACHE_NAMES:
-            self._cache[name] = self._cache[name][:, :, :token_count]
+    def truncate_rows(self, token_count: int) -> None:
+        """Keep the first `token_count` tokens of each row."""
+        self._row_masks &= self._row_masks.cumsum(axis=1) <= token_count
 
     def _run_graph(
-        self, token_rows: Sequence[Sequence[int]], cache_names: list[str], *, use_cache: bool
+        self, tokens: Sequence[int], masks: NDArray[np.bool_], start_index: int
     ) -> Tensor:
         inputs = {
-            "input_ids": np.array(token_rows, np.int64),
-            "encoder_hidden_states": self._encoding[None],
-            "encoder_attention_mask": self._mask,
-            "use_cache_branch": np.array([use_cache]),
-            **{f"past_key_values.{name}": tensor for name, tensor in self._cache.items()},
+            "tokens": np.array([tokens], np.int64),
+            "positions": masks.sum(axis=1, dtype=np.float32) - 1,
+            "attention_bias": (~masks * MASKED_SCORE)[None, None],
+            "output_indexes": np.arange(start_index, len(tokens), dtype=np.int64),
         }
-        output_names = ["logits", *(f"present.{name}" for name in cache_names)]
-        logits: Tensor
-        logits, *tensors = self._session.run(output_names, inputs)
-        self._cache.update(zip(cache_names, tensors, strict=True))
-        return logits
+        (log_probabilities,), *self_caches = self._session.run(None, inputs | self._caches)
+        self._caches.update(zip(SELF_CACHE_NAMES, self_caches, strict=True))
+        return np.asarray(log_probabilities)
