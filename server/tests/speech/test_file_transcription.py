@@ -6,6 +6,8 @@ import pytest
 from benchmarks.scoring import compute_word_error_rate, normalize_words
 from sayline.speech import file_transcription
 from sayline.speech.audio import SAMPLE_RATE
+from sayline.speech.clip_recognizer import Recognition
+from sayline.speech.moonshine.recognizer import MoonshineRecognizer
 from tests.support.speech import create_noise, create_silence, join_text, synthesize_speech
 from tests.support.voices import DIALOGUE, join_turns, synthesize_dialogue
 
@@ -25,9 +27,13 @@ def test_segments_split_where_speakers_alternate_without_a_pause(engine, dialogu
     assert [segment.speaker_key for segment in segments] == ["A", "B", "A", "B"]
     turn_ends = np.cumsum([len(turn) for turn in synthesize_dialogue()[:4]])
     assert [s.end_sample for s in segments] == pytest.approx(turn_ends, abs=SAMPLE_RATE / 4)
-    for segment, text in zip(segments, DIALOGUE, strict=False):
-        words, expected = normalize_words(segment.text), normalize_words(text)
-        assert (words[0], words[-1]) == (expected[0], expected[-1])
+
+
+def test_split_at_a_speaker_change_keeps_every_word_in_its_turn(engine, dialogue_path):
+    segments = engine.transcribe_file(dialogue_path, "en", None)
+
+    expected = [normalize_words(text) for text in DIALOGUE[:4]]
+    assert [normalize_words(segment.text) for segment in segments] == expected
 
 
 def test_segments_are_ordered_and_inside_the_file(engine, dialogue_path):
@@ -62,6 +68,16 @@ def test_long_pauses_repeat_no_phrase(engine, write_pcm):
 @pytest.mark.parametrize("seconds", [0, 0.01, 45])
 def test_file_without_speech_has_no_segments(engine, write_pcm, seconds):
     assert engine.transcribe_file(write_pcm(create_silence(seconds)), "en", None) == []
+
+
+def test_speech_that_gives_no_words_is_marked(engine, write_pcm, monkeypatch):
+    monkeypatch.setattr(MoonshineRecognizer, "recognize_clip", lambda *arguments: Recognition(""))
+    samples = np.append(create_silence(5), synthesize_speech("Yes, please."))
+
+    (segment,) = engine.transcribe_file(write_pcm(samples), "en", None)
+
+    assert segment.text == "[unclear]"
+    assert segment.start_sample / SAMPLE_RATE == pytest.approx(4.8, abs=0.2)
 
 
 def test_progress_rises_to_one(engine, dialogue_path):

@@ -97,7 +97,7 @@ def test_run_of_zeros_is_not_collapsed_and_does_not_end_the_sentence(engine):
     assert re.fullmatch("my account number is 7 (0 ){4,}3 2 and i need help", " ".join(words))
 
 
-@pytest.mark.parametrize("word", ["yes", "no", "seven"])
+@pytest.mark.parametrize("word", ["yes", "no", "seven", "left", "right", "help", "thanks"])
 def test_one_word_answer_after_silence_is_captioned(engine, word):
     samples = np.concatenate([create_silence(5), synthesize_speech(word), create_silence(1)])
 
@@ -152,10 +152,10 @@ def test_vocabulary_sets_the_spelling_of_a_name(engine):
 
 def test_vocabulary_biases_the_decoder_toward_a_term(engine, monkeypatch):
     monkeypatch.setattr(recognizer, "apply_phonetic_match", lambda text, vocabulary: text)
-    samples = synthesize_speech("I spoke to Katherine this morning.")
+    samples = synthesize_speech("I spoke to Geoff this morning.")
 
-    assert "katherine" not in recognize_words(engine, samples)
-    assert "katherine" in recognize_words(engine, samples, vocabulary=["Katherine"])
+    assert "geoff" not in recognize_words(engine, samples)
+    assert "geoff" in recognize_words(engine, samples, vocabulary=["Geoff"])
 
 
 def test_vocabulary_does_not_replace_other_words(engine):

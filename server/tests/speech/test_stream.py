@@ -100,8 +100,9 @@ def test_uncertain_speech_is_kept_when_the_model_is_confident():
         BurstRecognizer(confidence=0.3),
         BurstRecognizer("Thank you for watching!"),
         BurstRecognizer(""),
+        BurstRecognizer("It's a lot. It's a lot. It's a lot."),
     ],
-    ids=["low confidence", "phrase written for music", "no text"],
+    ids=["low confidence", "phrase written for music", "no text", "loop"],
 )
 def test_uncertain_speech_is_otherwise_reported_as_unclear(recognizer):
     updates = transcribe_uncertain_word(0.9, recognizer)
@@ -114,6 +115,18 @@ def test_clearly_spoken_thanks_is_kept():
     updates = transcribe_uncertain_word(1.0, BurstRecognizer("Thank you.", confidence=0.3))
 
     assert join_text(collect_finals(updates)) == "Thank you."
+
+
+def test_clearly_spoken_repetition_is_kept():
+    updates = transcribe_uncertain_word(1.0, BurstRecognizer("Come on, come on, come on."))
+
+    assert join_text(collect_finals(updates)) == "Come on, come on, come on."
+
+
+def test_repeated_digits_in_uncertain_speech_are_kept():
+    updates = transcribe_uncertain_word(0.9, BurstRecognizer("7 7 7 7 4"))
+
+    assert join_text(collect_finals(updates)) == "7 7 7 7 4"
 
 
 def test_improbable_speech_is_ignored():
@@ -143,3 +156,18 @@ def test_failed_decode_of_a_long_clip_is_retried_in_halves(faulty_recognition):
     finals = collect_finals([stream.transcribe_chunk(create_words(10)), stream.flush()])
 
     assert join_text(finals).split() == ["word"] * 10
+
+
+def test_half_of_a_retried_clip_that_gives_no_text_is_reported_as_unclear():
+    texts = iter(["", "The first half has words.", *[""] * 3])
+
+    class ScriptedRecognizer:
+        def recognize_clip(self, clip, vocabulary=()):
+            return Recognition(next(texts), 0.9)
+
+    stream = open_burst_stream(recognizer=ScriptedRecognizer())
+    stream.transcribe_chunk(create_words(8), include_partial=False)
+    update = stream.flush()
+
+    assert join_text(update.finals) == "The first half has words."
+    assert update.has_unclear_speech

@@ -14,14 +14,20 @@ from sayline.speech.audio import PCM_SAMPLE_BYTES, SAMPLE_RATE, Samples, decode_
 from sayline.speech.clip_recognizer import ClipRecognizer
 from sayline.speech.diarization.encoder import SpeakerEncoder
 from sayline.speech.diarization.file_diarizer import SpeakerTurn, find_speaker_turns
-from sayline.speech.recognition import is_possible_speech, recognize_speech
+from sayline.speech.recognition import (
+    RecognizedClip,
+    is_certain_speech,
+    is_possible_speech,
+    recognize_speech,
+)
 from sayline.speech.segmenter import Clip, Segmenter
 from sayline.speech.sentences import split_sentences
-from sayline.speech.transcriber import FileSegment
+from sayline.speech.transcriber import FileSegment, TimedText
 
 READ_SAMPLES = 30 * SAMPLE_RATE
 DETECTION_END_PROGRESS = 0.1
 DIARIZATION_END_PROGRESS = 0.35
+UNCLEAR_SPEECH_TEXT = "[unclear]"
 
 logger = structlog.get_logger()
 
@@ -51,16 +57,20 @@ class FileTranscription:
         clips = [clip for clip in self._detect_clips(sample_count) if is_possible_speech(clip)]
         turns = self._find_turns(clips, speaker_count, sample_count)
         keyed_clips = [part for clip in clips for part in _split_at_turns(clip, turns)]
-        texts = self._recognize_clips([clip for clip, _ in keyed_clips], vocabulary)
+        results = self._recognize_clips([clip for clip, _ in keyed_clips], vocabulary)
+        keyed_sentences = [
+            (sentence, key)
+            for clip, key in keyed_clips
+            for result in results[clip]
+            for sentence in _list_sentences(result)
+        ]
         # A speaker whose clips have no text gets no key.
-        spoken_keys = dict.fromkeys(key for clip, key in keyed_clips if texts[clip])
+        spoken_keys = dict.fromkeys(key for _, key in keyed_sentences)
         speaker_keys = dict(zip(spoken_keys, ascii_uppercase, strict=False))
         self.on_progress(1)
         return [
             FileSegment(s.text, s.start_sample, min(s.end_sample, sample_count), speaker_keys[key])
-            for clip, key in keyed_clips
-            if texts[clip]
-            for s in split_sentences(clip, texts[clip])
+            for s, key in keyed_sentences
         ]
 
     def _read_samples(self, start_sample: int, end_sample: int) -> Samples:
@@ -107,20 +117,32 @@ class FileTranscription:
             logger.exception("diarization_failed", region_count=len(regions))
             return [SpeakerTurn(start, end, "A") for start, end in regions]
 
-    def _recognize_clips(self, clips: Sequence[Clip], vocabulary: Sequence[str]) -> dict[Clip, str]:
-        def recognize_clip(clip: Clip) -> str:
+    def _recognize_clips(
+        self, clips: Sequence[Clip], vocabulary: Sequence[str]
+    ) -> dict[Clip, list[RecognizedClip]]:
+        def recognize_clip(clip: Clip) -> list[RecognizedClip]:
             return recognize_speech(self.recognizer, clip, self._read_samples, vocabulary)
 
         # Starting with the longest clips lets all threads finish together.
         clips = sorted(clips, key=lambda clip: clip.sample_count, reverse=True)
         total_samples, done_samples = sum(clip.sample_count for clip in clips), 0
-        texts: dict[Clip, str] = {}
-        for clip, text in zip(clips, self.executor.map(recognize_clip, clips), strict=True):
-            texts[clip] = text
+        results: dict[Clip, list[RecognizedClip]] = {}
+        for clip, parts in zip(clips, self.executor.map(recognize_clip, clips), strict=True):
+            results[clip] = parts
             done_samples += clip.sample_count
             remaining_fraction = 1 - done_samples / total_samples
             self.on_progress(1 - (1 - DIARIZATION_END_PROGRESS) * remaining_fraction)
-        return texts
+        return results
+
+
+def _list_sentences(result: RecognizedClip) -> list[TimedText]:
+    """Mark speech that gave no text, so that the reader knows to replay it."""
+    clip, text = result
+    if text:
+        return split_sentences(clip, text)
+    if is_certain_speech(clip):
+        return [TimedText(UNCLEAR_SPEECH_TEXT, clip.start_sample, clip.end_sample)]
+    return []
 
 
 def _split_at_turns(clip: Clip, turns: Sequence[SpeakerTurn]) -> Iterator[tuple[Clip, str]]:

@@ -3,6 +3,8 @@
 import re
 import zlib
 from collections.abc import Callable, Sequence
+from itertools import pairwise
+from typing import NamedTuple
 
 import numpy as np
 
@@ -20,9 +22,12 @@ DEFAULT_CONFIDENCE = 0.4
 # A guess at a short answer misleads more than "unclear speech" does.
 SHORT_ANSWER_SAMPLES = 2 * SAMPLE_RATE
 MIN_SHORT_ANSWER_CONFIDENCE = 0.3
+# One voice gives many certain frames. The murmur of a crowd gives a few at most.
+MIN_DISTINCT_SPEECH_FRACTION = 0.15
+MAX_REPEATED_PAIR_FRACTION = 0.3
 # What the model writes, often with high confidence, for music and clatter.
 NON_SPEECH_PATTERN = re.compile(
-    r"(you|uh|mm\W*hmm|thank you|thank.* for watching)\W*", re.IGNORECASE
+    r"(you|uh|mm\W*hmm|thank you|thank.* for watching|subtitles by .*)\W*", re.IGNORECASE
 )
 MIN_CLIP_FRAME_COUNT = 4
 MIN_RETRY_SAMPLES = 4 * SAMPLE_RATE
@@ -30,8 +35,16 @@ MIN_RETRY_SAMPLES = 4 * SAMPLE_RATE
 MIN_BYTES_PER_SPEECH_SECOND = 4
 MAX_COMPRESSION_RATIO = 2.4
 EDGE_PADDING_SAMPLES = SAMPLE_RATE // 10
+MIN_LEADING_SILENCE_SAMPLES = int(0.5 * SAMPLE_RATE)
+MIN_TRAILING_SILENCE_SAMPLES = int(0.3 * SAMPLE_RATE)
 
 SampleReader = Callable[[int, int], Samples]
+
+
+class RecognizedClip(NamedTuple):
+    clip: Clip
+    text: str
+    """Empty if the clip was unclear, or not speech."""
 
 
 def is_possible_speech(clip: Clip) -> bool:
@@ -53,15 +66,32 @@ def prepare_samples(clip: Clip, read_samples: SampleReader) -> Samples:
 
 def recognize_speech(
     recognizer: ClipRecognizer, clip: Clip, read_samples: SampleReader, vocabulary: Sequence[str]
-) -> str:
-    """Return the text of `clip`, or an empty string if it was probably not speech."""
-    recognition = recognizer.recognize_clip(prepare_samples(clip, read_samples), vocabulary)
+) -> list[RecognizedClip]:
+    """Return `clip` with its text, in several parts if it had to be decoded in parts."""
+    samples = np.pad(prepare_samples(clip, read_samples), _measure_missing_silence(clip))
+    recognition = recognizer.recognize_clip(samples, vocabulary)
     if _should_retry(clip, recognition):
         margin = clip.sample_count // 3
         parts = clip.split_at(clip.find_pause(clip.start_sample + margin, clip.end_sample - margin))
-        texts = (recognize_speech(recognizer, part, read_samples, vocabulary) for part in parts)
-        return " ".join(filter(None, texts))
-    return recognition.text if _is_speech(clip, recognition) else ""
+        return [
+            result
+            for part in parts
+            for result in recognize_speech(recognizer, part, read_samples, vocabulary)
+        ]
+    return [RecognizedClip(clip, recognition.text if _is_speech(clip, recognition) else "")]
+
+
+def _measure_missing_silence(clip: Clip) -> tuple[int, int]:
+    """Return the sample counts to add before and after `clip`. Words at an edge are misheard."""
+    regions = clip.find_speech_regions()
+    if not regions:
+        return 0, 0
+    leading_silence = regions[0][0] - clip.start_sample
+    trailing_silence = clip.end_sample - regions[-1][1]
+    return (
+        max(0, MIN_LEADING_SILENCE_SAMPLES - leading_silence),
+        max(0, MIN_TRAILING_SILENCE_SAMPLES - trailing_silence),
+    )
 
 
 def _should_retry(clip: Clip, recognition: Recognition) -> bool:
@@ -72,13 +102,25 @@ def _should_retry(clip: Clip, recognition: Recognition) -> bool:
     speech_seconds = sum(end - start for start, end in clip.find_speech_regions()) / SAMPLE_RATE
     return (
         recognition.has_reached_token_limit
+        or _is_loop_on_murmur(clip, recognition)
         or len(text) > MAX_COMPRESSION_RATIO * len(zlib.compress(text))
         or len(text) < MIN_BYTES_PER_SPEECH_SECOND * speech_seconds
     )
 
 
+def _is_loop_on_murmur(clip: Clip, recognition: Recognition) -> bool:
+    """On a crowd's murmur the decoder repeats an invented phrase, which inflates its confidence."""
+    if (clip.probabilities >= CERTAIN_SPEECH_PROBABILITY).mean() >= MIN_DISTINCT_SPEECH_FRACTION:
+        return False
+    word_pairs = list(pairwise(re.findall(r"[^\W\d]+", recognition.text.lower())))
+    repeat_count = len(word_pairs) - len(set(word_pairs))
+    is_repetitive = repeat_count > MAX_REPEATED_PAIR_FRACTION * len(word_pairs)
+    return is_repetitive or recognition.has_reached_token_limit
+
+
 def _is_speech(clip: Clip, recognition: Recognition) -> bool:
-    if not any(character.isalnum() for character in recognition.text):
+    has_words = any(character.isalnum() for character in recognition.text)
+    if not has_words or _is_loop_on_murmur(clip, recognition):
         return False
     confidence = DEFAULT_CONFIDENCE if recognition.confidence is None else recognition.confidence
     if is_certain_speech(clip):

@@ -92,17 +92,19 @@ class SpeechStream:
         if not clips:
             return False
         self._partial_decoder = PartialDecoder(self._draft_recognizer, self._read_samples)
-        clips = [clip for clip in clips if is_possible_speech(clip)]
-        texts = [
-            recognize_speech(self._recognizer, clip, self._read_samples, self._vocabulary)
-            for clip in clips
+        results = [
+            result
+            for clip in filter(is_possible_speech, clips)
+            for result in recognize_speech(
+                self._recognizer, clip, self._read_samples, self._vocabulary
+            )
         ]
-        for clip, text in zip(clips, texts, strict=True):
+        for clip, text in results:
             if text:
                 start, end = clip.start_sample, min(clip.end_sample, self._end_sample)
                 embedding = self._speaker_tracker.embed_speech(clip, self._read_samples)
                 self._pending_segments.append(StreamSegment(text, start, end, embedding))
-        return not all(texts)
+        return not all(result.text for result in results)
 
     def _is_final_due(self) -> bool:
         if not self._pending_segments:

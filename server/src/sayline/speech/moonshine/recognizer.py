@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from sayline.speech.audio import Samples
 from sayline.speech.clip_recognizer import DraftWord, Recognition
+from sayline.speech.equalization import normalize_spectrum
 from sayline.speech.inference import locate_package_file
 from sayline.speech.moonshine.beam_search import search_beam
 from sayline.speech.moonshine.biasing import VocabularyBias
@@ -27,7 +28,7 @@ class MoonshineRecognizer:
 
     def recognize_clip(self, clip: Samples, vocabulary: Sequence[str] = ()) -> Recognition:
         bias = VocabularyBias(self._model.token_table, self._model.token_ids, vocabulary)
-        hypothesis = search_beam(self._model.encode_clip(clip), bias)
+        hypothesis = search_beam(self._model.encode_clip(normalize_spectrum(clip)), bias)
         tokens = hypothesis.tokens if hypothesis.is_complete else collapse_loop(hypothesis.tokens)
         # The bias cannot outweigh a much more common spelling of the same sound.
         text = apply_phonetic_match(decode_tokens(self._model.token_table, tokens), vocabulary)
@@ -45,7 +46,7 @@ class MoonshineRecognizer:
             forced_count and self._model.token_table[draft_tokens[forced_count - 1]] in PUNCTUATION
         ):
             forced_count -= 1
-        decoder = self._model.encode_clip(clip)
+        decoder = self._model.encode_clip(normalize_spectrum(clip))
         return self._group_words(*search_from_draft(decoder, draft_tokens, forced_count))
 
     def _group_words(self, tokens: list[int], probabilities: list[float]) -> list[DraftWord]:
