@@ -5,6 +5,7 @@ import psutil
 import pytest
 
 from sayline.speech.audio import SAMPLE_RATE
+from sayline.speech.equalization import TYPICAL_LEVELS_DB, measure_band_levels
 from sayline.speech.synthesis.pico import VOICES, PicoSynthesizer
 from sayline.speech.synthesizer import SynthesisError
 
@@ -24,6 +25,15 @@ def test_voice_is_loud_and_does_not_clip(voice):
     samples = PicoSynthesizer().synthesize_speech("1, 2, 3", voice, 1)
 
     assert 0.9 < np.abs(samples).max() < 1
+
+
+@pytest.mark.parametrize("voice", VOICES, ids=lambda voice: voice.id)
+def test_voice_has_about_the_spectrum_of_human_speech(voice):
+    samples = PicoSynthesizer().synthesize_speech("1, 2, 3, 4, 5, 6, 7, 8, 9, 10", voice, 1)
+
+    differences_db = measure_band_levels(samples) - TYPICAL_LEVELS_DB
+
+    assert differences_db[4:].mean() == pytest.approx(differences_db[:2].mean(), abs=8)
 
 
 @pytest.mark.parametrize("voice", ENGLISH_VOICES, ids=lambda voice: voice.id)

@@ -12,11 +12,13 @@ SILENCE_POWER = 10 ** (-54 / 10)
 POWER_WINDOW_SAMPLES = 50 * SAMPLES_PER_MS
 # Shorter silences are stop closures, which Pico scales itself.
 MIN_PAUSE_SAMPLES = 120 * SAMPLES_PER_MS
-EDGE_SAMPLES = 80 * SAMPLES_PER_MS
+EDGE_SAMPLES = 120 * SAMPLES_PER_MS
+# The onset or decay of a consonant lies under the threshold, and is part of the word.
+MARGIN_SAMPLES = 40 * SAMPLES_PER_MS
 
 
 def scale_pauses(samples: Samples, speed: float) -> Samples:
-    """Divide each pause by `speed`, and leave `EDGE_SAMPLES / speed` of silence at both ends.
+    """Divide each pause by `speed`, and shorten the silence at both ends to `EDGE_SAMPLES`.
 
     The result is empty if nothing in `samples` is audible.
     """
@@ -26,8 +28,13 @@ def scale_pauses(samples: Samples, speed: float) -> Samples:
     phrases = np.split(audible, np.flatnonzero(np.diff(audible) >= MIN_PAUSE_SAMPLES) + 1)
     pause_lengths = [following[0] - phrase[-1] for phrase, following in pairwise(phrases)]
 
-    pieces = [np.zeros(round(EDGE_SAMPLES / speed), np.float32)]
+    padded = np.pad(samples, MARGIN_SAMPLES)
+    pieces = [_create_silence(EDGE_SAMPLES / speed - MARGIN_SAMPLES)]
     for phrase, pause_length in zip(phrases, [*pause_lengths, EDGE_SAMPLES], strict=True):
-        pieces.append(samples[phrase[0] : phrase[-1] + 1])
-        pieces.append(np.zeros(round(pause_length / speed), np.float32))
+        pieces.append(padded[phrase[0] : phrase[-1] + 1 + 2 * MARGIN_SAMPLES])
+        pieces.append(_create_silence(pause_length / speed - 2 * MARGIN_SAMPLES))
     return np.concatenate(pieces)
+
+
+def _create_silence(sample_count: float) -> Samples:
+    return np.zeros(max(0, round(sample_count)), np.float32)

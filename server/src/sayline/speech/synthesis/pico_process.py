@@ -1,6 +1,7 @@
 """Child process: reads UTF-8 text from stdin and writes int16 PCM to stdout.
 
-Usage: python pico_process.py VOICE_ID SPEED. It imports only py_nanotts, so that it starts quickly.
+Usage: python pico_process.py VOICE_ID SPEED PITCH.
+It imports only py_nanotts, so that it starts quickly.
 """
 
 import sys
@@ -11,6 +12,7 @@ from py_nanotts import NanoTTS
 VOLUME = 0.6
 
 if __name__ == "__main__":
-    voice_id, speed = sys.argv[1:]
+    voice_id, speed, pitch = sys.argv[1:]
     text = sys.stdin.buffer.read().decode()
-    sys.stdout.buffer.write(NanoTTS().speak(text, voice_id, float(speed), volume=VOLUME))
+    pcm = NanoTTS().speak(text, voice_id, float(speed), pitch=float(pitch), volume=VOLUME)
+    sys.stdout.buffer.write(pcm)
