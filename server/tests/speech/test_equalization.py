@@ -6,8 +6,7 @@ from sayline.speech.equalization import (
     BAND_CENTERS_HZ,
     MAX_CORRECTION_DB,
     TYPICAL_LEVELS_DB,
-    apply_equalizer,
-    measure_band_levels,
+    Spectrum,
     normalize_spectrum,
 )
 from tests.support.speech import create_noise, create_silence
@@ -16,13 +15,14 @@ from tests.support.speech import create_noise, create_silence
 def create_speech_shaped_noise(treble_db=0):
     """`treble_db` is added to the five highest bands."""
     gains_db = TYPICAL_LEVELS_DB + np.repeat([0, treble_db], 5)
-    noise = apply_equalizer(create_noise(4, 0.1), BAND_CENTERS_HZ, gains_db)
+    noise = Spectrum(create_noise(4, 0.1)).apply_gains(BAND_CENTERS_HZ, gains_db)
     # An abrupt start would leak power into the weak bands.
     return noise * np.hanning(len(noise)).astype(np.float32)
 
 
 def measure_treble_gain_db(samples):
-    gains_db = measure_band_levels(normalize_spectrum(samples)) - measure_band_levels(samples)
+    normalized = normalize_spectrum(samples)
+    gains_db = Spectrum(normalized).measure_band_levels() - Spectrum(samples).measure_band_levels()
     return gains_db[-2] - gains_db[1]
 
 
@@ -30,7 +30,7 @@ def measure_treble_gain_db(samples):
 def test_equalizer_scales_a_tone_without_delaying_it(frequency, expected_gain):
     tone = np.sin(2 * np.pi * frequency * np.arange(SAMPLE_RATE) / SAMPLE_RATE).astype(np.float32)
 
-    filtered = apply_equalizer(tone, [1000, 2000], [0, 20])
+    filtered = Spectrum(tone).apply_gains([1000, 2000], [0, 20])
 
     assert filtered[500:-500] == pytest.approx(expected_gain * tone[500:-500], abs=0.05)
 

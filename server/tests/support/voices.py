@@ -8,6 +8,7 @@ from scipy.signal import resample_poly
 from sayline.speech.audio import SAMPLE_RATE
 from sayline.speech.synthesis import create_synthesizer
 
+ENGLISH_VOICES = [voice for voice in create_synthesizer().list_voices() if voice.language == "en"]
 DIALOGUE = (
     "Good morning, thank you for coming to the meeting today.",
     "It is good to be here and I have a few questions for you.",
@@ -22,7 +23,7 @@ DIALOGUE = (
 def synthesize_turn(text, speaker_index):
     """Speaker 0 is the American voice. Speaker 1 is the British voice, resampled 20% lower."""
     synthesizer = create_synthesizer()
-    american, british, *_ = synthesizer.list_voices()
+    american, british = ENGLISH_VOICES
     if speaker_index == 0:
         return synthesizer.synthesize_speech(text, american, 1)
     samples = synthesizer.synthesize_speech(text, british, 1.25)

@@ -21,31 +21,31 @@ MAX_CORRECTION_DB = 15
 FILTER_MARGIN_SAMPLES = 512
 
 
-def apply_equalizer(
-    samples: Samples, frequencies_hz: Sequence[float], gains_db: Sequence[float]
-) -> Samples:
-    """Filter with no delay. The gain is interpolated between `frequencies_hz`."""
-    length = _get_transform_length(samples)
-    curve_db = np.interp(rfftfreq(length, 1 / SAMPLE_RATE), frequencies_hz, gains_db)
-    gains = 10 ** (curve_db.astype(np.float32) / 20)
-    return irfft(rfft(samples, length) * gains, length)[: len(samples)].astype(np.float32)
+class Spectrum:
+    """The Fourier transform of a whole clip."""
+
+    def __init__(self, samples: Samples) -> None:
+        self._sample_count = len(samples)
+        self._length = next_fast_len(len(samples) + FILTER_MARGIN_SAMPLES, real=True)
+        self._bins = rfft(samples, self._length)
+
+    def measure_band_levels(self) -> Samples:
+        """Return the mean power density of each band, in decibels."""
+        bands = np.split(np.abs(self._bins) ** 2, BAND_EDGES_HZ * self._length // SAMPLE_RATE)
+        levels: Samples = 10 * np.log10([band.mean() + 1e-12 for band in bands[1:-1]])
+        return levels
+
+    def apply_gains(self, frequencies_hz: Sequence[float], gains_db: Sequence[float]) -> Samples:
+        """Return the clip filtered with no delay, by gains interpolated between the frequencies."""
+        curve_db = np.interp(rfftfreq(self._length, 1 / SAMPLE_RATE), frequencies_hz, gains_db)
+        gains = 10 ** (curve_db.astype(np.float32) / 20)
+        return irfft(self._bins * gains, self._length)[: self._sample_count].astype(np.float32)
 
 
 def normalize_spectrum(samples: Samples) -> Samples:
-    """Move a muffled or thin recording toward the spectrum of typical speech."""
-    differences = TYPICAL_LEVELS_DB - measure_band_levels(samples)
+    """Move a clip with too little or too much treble toward the spectrum of typical speech."""
+    spectrum = Spectrum(samples)
+    differences = TYPICAL_LEVELS_DB - spectrum.measure_band_levels()
     differences -= differences[:REFERENCE_BAND_COUNT].mean()
     gains_db = np.clip(CORRECTION_FRACTION * differences, -MAX_CORRECTION_DB, MAX_CORRECTION_DB)
-    return normalize_gain(apply_equalizer(samples, BAND_CENTERS_HZ, gains_db.tolist()))
-
-
-def measure_band_levels(samples: Samples) -> Samples:
-    """Return the mean power density of each band, in decibels."""
-    length = _get_transform_length(samples)
-    bands = np.split(np.abs(rfft(samples, length)) ** 2, BAND_EDGES_HZ * length // SAMPLE_RATE)
-    levels: Samples = 10 * np.log10([band.mean() + 1e-12 for band in bands[1:-1]])
-    return levels
-
-
-def _get_transform_length(samples: Samples) -> int:
-    return next_fast_len(len(samples) + FILTER_MARGIN_SAMPLES, real=True)
+    return normalize_gain(spectrum.apply_gains(BAND_CENTERS_HZ, gains_db.tolist()))

@@ -5,11 +5,10 @@ import psutil
 import pytest
 
 from sayline.speech.audio import SAMPLE_RATE
-from sayline.speech.equalization import TYPICAL_LEVELS_DB, measure_band_levels
+from sayline.speech.equalization import TYPICAL_LEVELS_DB, Spectrum
 from sayline.speech.synthesis.pico import VOICES, PicoSynthesizer
 from sayline.speech.synthesizer import SynthesisError
-
-ENGLISH_VOICES = [voice for voice in VOICES if voice.language == "en"]
+from tests.support.voices import ENGLISH_VOICES
 
 
 def measure_seconds(text, voice=VOICES[0], speed=1):
@@ -31,7 +30,7 @@ def test_voice_is_loud_and_does_not_clip(voice):
 def test_voice_has_about_the_spectrum_of_human_speech(voice):
     samples = PicoSynthesizer().synthesize_speech("1, 2, 3, 4, 5, 6, 7, 8, 9, 10", voice, 1)
 
-    differences_db = measure_band_levels(samples) - TYPICAL_LEVELS_DB
+    differences_db = Spectrum(samples).measure_band_levels() - TYPICAL_LEVELS_DB
 
     assert differences_db[4:].mean() == pytest.approx(differences_db[:2].mean(), abs=8)
 

@@ -6,8 +6,8 @@ from benchmarks.replies import TEN_WORD_REPLIES
 from benchmarks.scoring import normalize_words
 from sayline.preferences.schemas import Preferences
 from sayline.speech.synthesis import create_synthesizer
+from tests.support.voices import ENGLISH_VOICES
 
-ENGLISH_VOICES = [voice for voice in create_synthesizer().list_voices() if voice.language == "en"]
 DEFAULT_QUICK_PHRASES = Preferences.model_fields["quick_phrases"].default
 # The bundled recognizer mishears one word in each of these.
 KNOWN_FAILURES = {

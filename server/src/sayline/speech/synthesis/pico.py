@@ -8,7 +8,7 @@ from pathlib import Path
 import numpy as np
 
 from sayline.speech.audio import Samples, decode_pcm
-from sayline.speech.equalization import apply_equalizer
+from sayline.speech.equalization import Spectrum
 from sayline.speech.synthesis.normalization import normalize_text
 from sayline.speech.synthesis.pauses import scale_pauses
 from sayline.speech.synthesizer import SynthesisError, Voice
@@ -51,7 +51,7 @@ class PicoSynthesizer:
         samples = scale_pauses(samples, speed)
         if len(samples) == 0:
             raise SynthesisError(f"Pico returned no audible samples for voice {voice.id}.")
-        samples = apply_equalizer(samples, EQUALIZER_FREQUENCIES_HZ, EQUALIZER_GAINS_DB)
+        samples = Spectrum(samples).apply_gains(EQUALIZER_FREQUENCIES_HZ, EQUALIZER_GAINS_DB)
         return samples * np.float32(OUTPUT_PEAK / np.abs(samples).max())
 
     def _run_pico(self, text: str, voice: Voice, speed: float, pitch: float) -> Samples:
