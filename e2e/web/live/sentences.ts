@@ -1,4 +1,4 @@
 export const TRAIN = "The train to the city leaves in the morning.";
 export const DINNER = "We will have dinner near the station.";
-// The recognizer mishears "dinner" in the American voice about one time in four.
+// The recognizer has misheard "dinner" in the American voice.
 export const BRITISH_VOICE_INDEX = 1;

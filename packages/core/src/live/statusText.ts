@@ -1,4 +1,5 @@
 import type { Activity, LiveStatus, Notice, NoticeKind, Signal, Tone } from "./state";
+import { LIVE_TEXT } from "./text";
 
 const ACTIVITIES: Record<Activity, [label: string, tone: Tone]> = {
   connecting: ["Connecting", "normal"],
@@ -41,7 +42,7 @@ const NOTICES: Record<NoticeKind, NoticeText> = {
   },
   noMicrophoneSignal: {
     tone: "danger",
-    title: "No microphone signal",
+    title: LIVE_TEXT.noMicrophoneSignal,
     detail: "A call or another app may be using it. Sayline keeps trying, and your text is safe.",
   },
   offline: { tone: "danger", title: "Offline — captions paused" },

@@ -23,6 +23,7 @@ export const LIVE_TEXT = {
     sessionDetail: "Replies are saved. For captions, allow it in your phone's settings.",
     action: "Open settings",
   },
+  noMicrophoneSignal: "No microphone signal",
   saveAudio: { label: "Save audio", detail: "Keep a recording with the captions" },
   idle: { title: "Ready when you are", detail: "Press Start, and what is said appears here." },
   waiting: "Words appear here when someone speaks.",

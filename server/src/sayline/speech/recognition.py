@@ -22,7 +22,7 @@ DEFAULT_CONFIDENCE = 0.4
 # A guess at a short answer misleads more than "unclear speech" does.
 SHORT_ANSWER_SAMPLES = 2 * SAMPLE_RATE
 MIN_SHORT_ANSWER_CONFIDENCE = 0.3
-# One voice gives many certain frames. The murmur of a crowd gives a few at most.
+# One voice gives many certain frames. Babble noise gives a few at most.
 MIN_DISTINCT_SPEECH_FRACTION = 0.15
 MAX_REPEATED_PAIR_FRACTION = 0.3
 # What the model writes, often with high confidence, for music and clatter.
@@ -102,14 +102,14 @@ def _should_retry(clip: Clip, recognition: Recognition) -> bool:
     speech_seconds = sum(end - start for start, end in clip.find_speech_regions()) / SAMPLE_RATE
     return (
         recognition.has_reached_token_limit
-        or _is_loop_on_murmur(clip, recognition)
+        or _is_loop_on_babble(clip, recognition)
         or len(text) > MAX_COMPRESSION_RATIO * len(zlib.compress(text))
         or len(text) < MIN_BYTES_PER_SPEECH_SECOND * speech_seconds
     )
 
 
-def _is_loop_on_murmur(clip: Clip, recognition: Recognition) -> bool:
-    """On a crowd's murmur the decoder repeats an invented phrase, which inflates its confidence."""
+def _is_loop_on_babble(clip: Clip, recognition: Recognition) -> bool:
+    """On babble noise the decoder repeats an invented phrase, which inflates its confidence."""
     if (clip.probabilities >= CERTAIN_SPEECH_PROBABILITY).mean() >= MIN_DISTINCT_SPEECH_FRACTION:
         return False
     word_pairs = list(pairwise(re.findall(r"[^\W\d]+", recognition.text.lower())))
@@ -120,7 +120,7 @@ def _is_loop_on_murmur(clip: Clip, recognition: Recognition) -> bool:
 
 def _is_speech(clip: Clip, recognition: Recognition) -> bool:
     has_words = any(character.isalnum() for character in recognition.text)
-    if not has_words or _is_loop_on_murmur(clip, recognition):
+    if not has_words or _is_loop_on_babble(clip, recognition):
         return False
     confidence = DEFAULT_CONFIDENCE if recognition.confidence is None else recognition.confidence
     if is_certain_speech(clip):

@@ -51,8 +51,8 @@ export class BrowserMicrophone implements Microphone {
       if (watchdog) this.watchMicrophone(watchdog, buffer.hasMicrophoneSound);
       onBuffer(buffer);
     });
-    if (this.microphoneStream) this.graph.connect("microphone", this.microphoneStream);
-    if (this.tabStream) this.graph.connect("tab", this.tabStream);
+    if (this.microphoneStream) this.graph.connectStream("microphone", this.microphoneStream);
+    if (this.tabStream) this.graph.connectStream("tab", this.tabStream);
   }
 
   async stop(): Promise<void> {
@@ -71,7 +71,7 @@ export class BrowserMicrophone implements Microphone {
     });
     this.releaseTab();
     this.tabStream = stream;
-    this.graph.connect("tab", stream);
+    this.graph.connectStream("tab", stream);
   }
 
   releaseTab(): void {
@@ -106,7 +106,7 @@ export class BrowserMicrophone implements Microphone {
     // Capture may have stopped or restarted meanwhile.
     if (!stream || this.microphoneStream !== lostStream) return stopStream(stream);
     this.microphoneStream = stream;
-    this.graph.connect("microphone", stream);
+    this.graph.connectStream("microphone", stream);
   }
 
   /** A watchdog then warns the user and restarts on the default microphone. */

@@ -48,7 +48,7 @@ export class CaptureGraph {
   }
 
   /** Replaces the stream at `input`. Does nothing unless started. */
-  connect(input: CaptureInput, stream: MediaStream): void {
+  connectStream(input: CaptureInput, stream: MediaStream): void {
     if (!this.capture) return;
     const source = this.capture.context.createMediaStreamSource(stream);
     this.sources.get(input)?.disconnect();

@@ -1,7 +1,7 @@
+import { LIVE_TEXT } from "@sayline/core/live";
 import { useStore } from "zustand";
 
 import { Banner } from "../../ui/Banner";
-import { MICROPHONE_LOST_TITLE } from "../useProblemTitle";
 import { useWebDevices } from "../webDevices";
 
 /** Warns of a dead microphone beside a shared tab. The session's own notice covers one on its own. */
@@ -11,7 +11,7 @@ export function MicrophoneLostBanner({ className }: { className?: string }) {
   return (
     <Banner
       tone="danger"
-      title={MICROPHONE_LOST_TITLE}
+      title={LIVE_TEXT.noMicrophoneSignal}
       message="People in the room are not being captioned. Check that the microphone is connected and not muted. Sayline keeps trying."
       className={className}
     />

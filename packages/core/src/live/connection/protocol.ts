@@ -17,7 +17,7 @@ export const START_MESSAGE_TIMEOUT_MS = 5000;
 /** The close codes after which a client must not reconnect. */
 export const REJECTIONS: Partial<Record<number, Rejection>> = {
   4400: "rejected",
-  4401: "rejected",
+  [CLOSE_UNAUTHORIZED]: "rejected",
   4404: "rejected",
   4409: "replaced",
   4413: "timeLimitReached",

@@ -3,10 +3,15 @@
 import numpy as np
 
 from sayline.speech.graph_builder import OMITTED_INPUT
-from sayline.speech.moonshine.layers import HEAD_COUNT, LAYER_COUNT, Rotation, TransformerBuilder
+from sayline.speech.moonshine.layers import (
+    ATTENTION_OPERATOR,
+    HEAD_COUNT,
+    LAYER_COUNT,
+    Rotation,
+    TransformerBuilder,
+)
 from sayline.speech.moonshine.weights import Weights
 
-ATTENTION = "com.microsoft.MultiHeadAttention"
 SELF_CACHE_NAMES = [f"self_{kind}_{layer}" for layer in range(LAYER_COUNT) for kind in "kv"]
 CROSS_CACHE_NAMES = [f"cross_{kind}_{layer}" for layer in range(LAYER_COUNT) for kind in "kv"]
 
@@ -55,7 +60,7 @@ def _add_self_attention(
     projection_bias = padding_mask = OMITTED_INPUT
     attended, keys, values = graph.add_multi_output_node(
         3,
-        ATTENTION,
+        ATTENTION_OPERATOR,
         *graph.add_self_attention_inputs(states, name, rotation),
         projection_bias,
         padding_mask,
@@ -72,7 +77,7 @@ def _add_cross_attention(graph: TransformerBuilder, states: str, layer: int) -> 
     normalized = graph.add_layer_norm(states, f"{name}/post_attention_layernorm")
     queries = graph.add_linear(normalized, f"{name}/encoder_attn/q_proj")
     attended = graph.add_node(
-        ATTENTION, queries, f"cross_k_{layer}", f"cross_v_{layer}", num_heads=HEAD_COUNT
+        ATTENTION_OPERATOR, queries, f"cross_k_{layer}", f"cross_v_{layer}", num_heads=HEAD_COUNT
     )
     return graph.add_residual(states, attended, f"{name}/encoder_attn/o_proj")
 

@@ -4,6 +4,7 @@ import numpy as np
 from onnx import TensorProto
 
 from sayline.speech.moonshine.layers import (
+    ATTENTION_OPERATOR,
     HEAD_COUNT,
     HEAD_SIZE,
     LAYER_COUNT,
@@ -58,7 +59,7 @@ def _add_positions(graph: TransformerBuilder, frames: str) -> str:
 
 def _add_layer(graph: TransformerBuilder, frames: str, name: str, rotation: Rotation) -> str:
     inputs = graph.add_self_attention_inputs(frames, name, rotation)
-    attended = graph.add_node("com.microsoft.MultiHeadAttention", *inputs, num_heads=HEAD_COUNT)
+    attended = graph.add_node(ATTENTION_OPERATOR, *inputs, num_heads=HEAD_COUNT)
     frames = graph.add_residual(frames, attended, f"{name}/self_attn/o_proj")
 
     normalized = graph.add_layer_norm(frames, f"{name}/post_attention_layernorm")

@@ -9,6 +9,7 @@ LAYER_COUNT = 6
 HEAD_COUNT = 8
 HEAD_SIZE = 36
 ROTARY_SIZE = 32
+ATTENTION_OPERATOR = "com.microsoft.MultiHeadAttention"
 
 Rotation = tuple[str, str]
 """The cosines and sines that encode each position."""

@@ -18,7 +18,7 @@ MARGIN_SAMPLES = 40 * SAMPLES_PER_MS
 
 
 def scale_pauses(samples: Samples, speed: float) -> Samples:
-    """Divide each pause by `speed`, and shorten the silence at both ends to `EDGE_SAMPLES`.
+    """Divide each pause by `speed`, and leave up to `EDGE_SAMPLES / speed` at each end.
 
     The result is empty if nothing in `samples` is audible.
     """
